@@ -1,0 +1,25 @@
+/** Returns a Map from each item's key to the item. */
+export const indexBy = (items, getKey) => {
+  const itemsByKey = new Map();
+  for (const item of items) {
+    itemsByKey.set(getKey(item), item);
+  }
+  return itemsByKey;
+};
+
+/** Returns a Map from each key to the items that have it, in their order. */
+export const groupBy = (items, getKey) => {
+  const itemsByKey = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = itemsByKey.get(key);
+    if (group) {
+      group.push(item);
+    } else {
+      itemsByKey.set(key, [item]);
+    }
+  }
+  return itemsByKey;
+};
+
+export const uniqueBy = (items, getKey) => [...indexBy(items, getKey).values()];
