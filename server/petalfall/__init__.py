@@ -1,0 +1,1 @@
+"""Publishing server for the Petalfall pest and disease reference."""

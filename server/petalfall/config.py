@@ -1,0 +1,61 @@
+"""Settings, read from `PETALFALL_*` environment variables."""
+
+import re
+from pathlib import Path
+from typing import Annotated, Literal, Self
+
+from pydantic import BeforeValidator, Field, SecretStr, field_validator, model_validator
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+ENV_PREFIX = "PETALFALL_"
+BCRYPT_HASH_PATTERN = r"\$2[aby]\$(0[4-9]|[12]\d|3[01])\$[./A-Za-z0-9]{21}[.Oeu][./A-Za-z0-9]{31}"
+
+
+def split_commas(value: object) -> object:
+    if isinstance(value, str):
+        return [item.strip() for item in value.split(",") if item.strip()]
+    return value
+
+
+CommaSeparated = Annotated[list[str], NoDecode, BeforeValidator(split_commas)]
+
+
+class StorageSettings(BaseSettings):
+    """The settings that `backup` and `restore` need."""
+
+    model_config = SettingsConfigDict(env_prefix=ENV_PREFIX, env_ignore_empty=True)
+
+    database_url: str = "sqlite:///data/petalfall.sqlite"
+    media_directory: Path = Path("data/media")
+
+
+class Settings(StorageSettings):
+    passphrase_hash: SecretStr
+    token_secret: SecretStr = Field(min_length=16)
+    trusted_proxies: CommaSeparated = ["127.0.0.1", "::1"]
+    cors_origins: CommaSeparated = []
+
+    mail_host: str | None = None
+    mail_port: int = Field(default=587, ge=1, le=65535)
+    mail_security: Literal["starttls", "tls", "none"] = "starttls"
+    mail_username: str | None = None
+    mail_password: SecretStr = SecretStr("")
+    mail_sender: str | None = None
+    mail_recipients: CommaSeparated = []
+
+    @field_validator("passphrase_hash")
+    @classmethod
+    def check_passphrase_hash(cls, value: SecretStr) -> SecretStr:
+        if not re.fullmatch(BCRYPT_HASH_PATTERN, value.get_secret_value()):
+            raise ValueError("not a bcrypt hash (in a shell, enclose it in single quotes)")
+        return value
+
+    @model_validator(mode="after")
+    def check_mail_settings(self) -> Self:
+        values = (self.mail_host, self.mail_sender, self.mail_recipients)
+        if any(values) and not all(values):
+            raise ValueError(
+                "PETALFALL_MAIL_HOST, PETALFALL_MAIL_SENDER and PETALFALL_MAIL_RECIPIENTS "
+                "must be set together"
+            )
+        return self

@@ -1,0 +1,18 @@
+import bcrypt
+
+from petalfall.config import Settings
+
+PASSPHRASE = "test passphrase"
+EDITOR_HEADERS = {"X-Editor-Passphrase": PASSPHRASE}
+TOKEN_SECRET = "test-token-secret-of-sufficient-length"
+
+
+def hash_quickly(passphrase):
+    return bcrypt.hashpw(passphrase.encode(), bcrypt.gensalt(rounds=4)).decode()
+
+
+def create_settings(database_url, media_directory, **overrides):
+    secrets = {"passphrase_hash": hash_quickly(PASSPHRASE), "token_secret": TOKEN_SECRET}
+    return Settings(
+        database_url=database_url, media_directory=media_directory, **(secrets | overrides)
+    )
