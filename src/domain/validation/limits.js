@@ -1,0 +1,8 @@
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
+
+export const MAX_GALLERY_IMAGES = 6;
+export const MAX_IMAGE_BYTES = 5 * BYTES_PER_MEGABYTE;
+export const MAX_IMAGE_MEGAPIXELS = 60;
+export const MAX_AUDIO_BYTES = 20 * BYTES_PER_MEGABYTE;
+export const MAX_AUDIO_SECONDS = 240;
+export const MAX_TEXT_LENGTH = 20_000;
