@@ -1,0 +1,88 @@
+import { groupBy, uniqueBy } from '../../utils/collections';
+import { foldText, sortBy, sortByEditorOrder, sortByName } from '../sorting';
+
+/** Returns the key shared by one product's rows, however its name is spaced. */
+export const getProductNameKey = name => foldText(name).replace(/\s+/g, '');
+
+/** Returns the crops of `cropIds` in the editor's order, `currentCropId` first. */
+export const sortCrops = (catalog, cropIds, currentCropId) =>
+  sortBy(
+    catalog.getCrops().filter(crop => cropIds.includes(crop.id)),
+    crop => (crop.id === currentCropId ? 0 : 1),
+  );
+
+/** Returns the crops that the directions of the row `product` apply to. */
+export const getProductCropIds = (catalog, product) =>
+  product.cropId
+    ? [product.cropId]
+    : catalog.getProductPests(product.id).map(pest => pest.cropId);
+
+/** Returns the pests whose ingredient table lists `ingredientId`. */
+export const getIngredientPests = (catalog, ingredientId) => [
+  ...new Set([
+    ...catalog
+      .findRows('efficacies', 'ingredientId', ingredientId)
+      .map(efficacy => catalog.getPest(efficacy.pestId)),
+    ...catalog
+      .getIngredientProducts(ingredientId)
+      .flatMap(product => catalog.getProductPests(product.id)),
+  ]),
+];
+
+/** Returns the groups of `ingredient`, under each scheme that `pests` imply. */
+export const getListedGroups = (catalog, ingredient, pests) =>
+  uniqueBy(
+    [...new Set(pests.map(pest => pest.kind))].flatMap(kind =>
+      catalog.getIngredientGroups(ingredient, kind),
+    ),
+    group => group.key,
+  );
+
+/**
+ * Returns `{ crop, product, pests }` for each set of directions sold under
+ * `productName`, those of `currentCropId` first.
+ */
+export const getProductListings = (catalog, productName, currentCropId) => {
+  const nameKey = getProductNameKey(productName);
+  const products = catalog.bundle.tradeProducts.filter(
+    product => getProductNameKey(product.name) === nameKey,
+  );
+  const cropIds = products.flatMap(item => getProductCropIds(catalog, item));
+  return sortCrops(catalog, cropIds, currentCropId).flatMap(crop =>
+    products
+      .filter(product => getProductCropIds(catalog, product).includes(crop.id))
+      .map(product => ({
+        crop,
+        product,
+        pests: sortByEditorOrder(
+          catalog
+            .getProductPests(product.id)
+            .filter(pest => pest.cropId === crop.id),
+        ),
+      })),
+  );
+};
+
+/**
+ * Returns `{ crop, targets }` for each crop that lists `ingredientId`, with
+ * `currentCropId` first. `targets` holds `{ pest, rating }`, best rated first.
+ */
+export const getIngredientListings = (catalog, ingredientId, currentCropId) => {
+  const targetsByCropId = groupBy(
+    sortByName(getIngredientPests(catalog, ingredientId)).map(pest => ({
+      pest,
+      rating: catalog.getRating(pest.id, ingredientId),
+    })),
+    target => target.pest.cropId,
+  );
+  return sortCrops(catalog, [...targetsByCropId.keys()], currentCropId).map(
+    crop => ({
+      crop,
+      targets: sortBy(
+        targetsByCropId.get(crop.id),
+        target => target.rating,
+        'descending',
+      ),
+    }),
+  );
+};
