@@ -1,3 +1,6 @@
+// Date tests cross midnight and daylight saving in the growers' time zone.
+process.env.TZ = 'America/New_York';
+
 const UNTRANSPILED_PACKAGES = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
