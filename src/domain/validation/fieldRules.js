@@ -9,10 +9,10 @@ export const GROUP_SCHEMES = ['FRAC', 'IRAC'];
 export const TOXICITY_LEVELS = ['low', 'moderate', 'high', 'unknown'];
 
 const TEXT = { type: 'text', maxLength: MAX_TEXT_LENGTH };
-// The data model has no null for these fields, so blank is the empty string.
+// The data model stores a blank one of these as the empty string, not null.
 const NON_NULL_TEXT = { ...TEXT, blankValue: '' };
 const NAME = { ...TEXT, required: true };
-const AMOUNT = { type: 'number', minimum: 0 };
+const AMOUNT = { type: 'number', minimum: 0, maximum: Number.MAX_SAFE_INTEGER };
 const COUNT = { ...AMOUNT, integer: true };
 const SCHEME = { type: 'choice', choices: GROUP_SCHEMES };
 const TOXICITY = { type: 'choice', choices: TOXICITY_LEVELS };
@@ -54,7 +54,7 @@ export const FIELD_RULES = {
       pattern: /^[^+,/;]+$/,
       patternCode: 'invalidCode',
     },
-    label: NAME,
+    label: NON_NULL_TEXT,
     colorHex: {
       ...NAME,
       pattern: /^#[0-9A-Fa-f]{6}$/,

@@ -21,12 +21,10 @@ const validateNumber = ({ integer, minimum, maximum }, number) => {
   if (integer && !Number.isInteger(number)) {
     return { code: 'notInteger' };
   }
-  if (number < minimum || number > maximum) {
-    return maximum === undefined
-      ? { code: 'tooSmall', min: minimum }
-      : { code: 'outOfRange', min: minimum, max: maximum };
+  if (number < minimum) {
+    return { code: 'tooSmall', min: minimum };
   }
-  return null;
+  return number > maximum ? { code: 'tooLarge', max: maximum } : null;
 };
 
 const validateChoice = ({ choices }, value) =>

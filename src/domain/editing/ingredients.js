@@ -1,0 +1,46 @@
+import { sortByName } from '../sorting';
+import { setRating } from './efficacies';
+import { pickFields, saveFields } from './rowEdits';
+
+const INGREDIENT_FIELDS = ['name', 'groupScheme', 'groupCode', 'fieldEIQ'];
+
+/** Returns the pests that list the ingredient, by a rating or by a product. */
+export const getIngredientPests = (catalog, ingredientId) =>
+  sortByName([
+    ...new Set([
+      ...catalog
+        .findRows('efficacies', 'ingredientId', ingredientId)
+        .map(efficacy => catalog.getPest(efficacy.pestId)),
+      ...catalog
+        .getIngredientProducts(ingredientId)
+        .flatMap(product => catalog.getProductPests(product.id)),
+    ]),
+  ]);
+
+export const readIngredient = (catalog, id) => ({
+  ...pickFields(catalog.getIngredient(id), INGREDIENT_FIELDS),
+  ratings: getIngredientPests(catalog, id).map(pest => ({
+    pestId: pest.id,
+    rating: catalog.getRating(pest.id, id),
+  })),
+});
+
+/** `form` is `{ id, values, initialValues }`, with values shaped as `readIngredient`'s. */
+export const saveIngredient = (catalog, form) => {
+  const { id, values, initialValues } = form;
+  const row = catalog.getIngredient(id);
+  const isChanged = ({ pestId, rating }) =>
+    !row ||
+    rating !==
+      initialValues.ratings.find(item => item.pestId === pestId)?.rating;
+  return [
+    ...saveFields(
+      'activeIngredients',
+      { row, newRow: { id }, fields: INGREDIENT_FIELDS },
+      form,
+    ),
+    ...values.ratings
+      .filter(isChanged)
+      .flatMap(({ pestId, rating }) => setRating(catalog, pestId, id, rating)),
+  ];
+};

@@ -1,0 +1,155 @@
+import {
+  getChangedValues,
+  patchRow,
+  pickFields,
+  putRow,
+  removeRows,
+  saveFields,
+} from './rowEdits';
+import { getProductCropIds } from './targets';
+
+/** The fields that are the same on every crop. */
+const IDENTITY_FIELDS = [
+  'name',
+  'toxicity',
+  'beeToxicity',
+  'organic',
+  'restrictedUse',
+  'epaNumber',
+];
+
+/** The label directions for one crop. */
+const DIRECTION_FIELDS = [
+  'rateText',
+  'phiDays',
+  'phiNote',
+  'reiHours',
+  'reiNote',
+  'maxApplicationCount',
+  'maxSeasonAmount',
+];
+
+const getId = row => row.id;
+
+/**
+ * Returns the product's form values. A product with no `cropId` is read as it
+ * is on `preferredCropId`, or else on the first crop that it targets.
+ */
+export const readProduct = (catalog, id, preferredCropId) => {
+  const product = catalog.getProduct(id);
+  const pests = catalog.getProductPests(id);
+  const cropId = product?.cropId ?? preferredCropId ?? pests[0]?.cropId ?? null;
+  return {
+    ...pickFields(product, [...IDENTITY_FIELDS, ...DIRECTION_FIELDS]),
+    toxicity: product?.toxicity ?? 'unknown',
+    organic: product?.organic ?? false,
+    cropId,
+    ingredientIds: catalog.getProductIngredients(id).map(getId),
+    pestIds: pests.filter(pest => pest.cropId === cropId).map(getId),
+  };
+};
+
+/** Returns values for the product on a second crop: its identity and no directions. */
+export const copyProductToCrop = (catalog, id, cropId) => ({
+  ...readProduct(catalog, id),
+  ...pickFields(null, DIRECTION_FIELDS),
+  cropId,
+  pestIds: [],
+});
+
+/** Adds and removes the links that the editor did, and leaves all others. */
+const saveLinks = (catalog, { table, field, productId, ids, initialIds }) => {
+  const links = catalog.findRows(table, 'productId', productId);
+  const linkedIds = links.map(link => link[field]);
+  return [
+    ...removeRows(
+      table,
+      links.filter(
+        link => initialIds.includes(link[field]) && !ids.includes(link[field]),
+      ),
+    ),
+    ...ids
+      .filter(id => !initialIds.includes(id) && !linkedIds.includes(id))
+      .map(id => putRow(table, { productId, [field]: id })),
+  ];
+};
+
+/** Gives each crop but `cropId` its own copy of a product that has no `cropId`. */
+const splitOffOtherCrops = (catalog, product, cropId, createId) =>
+  getProductCropIds(catalog, product)
+    .filter(otherCropId => otherCropId !== cropId)
+    .flatMap(otherCropId => {
+      const productId = createId();
+      const copyLinks = (table, links) =>
+        links.map(link => putRow(table, { ...link, productId }));
+      const targets = catalog
+        .findRows('productTargets', 'productId', product.id)
+        .filter(({ pestId }) => catalog.getPest(pestId).cropId === otherCropId);
+      return [
+        putRow('tradeProducts', {
+          ...product,
+          id: productId,
+          cropId: otherCropId,
+        }),
+        ...copyLinks(
+          'productIngredients',
+          catalog.findRows('productIngredients', 'productId', product.id),
+        ),
+        ...copyLinks('productTargets', targets),
+        ...removeRows('productTargets', targets),
+      ];
+    });
+
+const saveProductRow = (catalog, form, createId) => {
+  const { id, values, initialValues } = form;
+  const { cropId } = values;
+  const row = catalog.getProduct(id);
+  const fields = [...IDENTITY_FIELDS, ...DIRECTION_FIELDS];
+  const changedValues = getChangedValues(
+    initialValues,
+    pickFields(values, [...fields, 'cropId']),
+  );
+  const needsCropId =
+    row &&
+    !row.cropId &&
+    [...DIRECTION_FIELDS, 'cropId'].some(field => field in changedValues);
+  return needsCropId
+    ? [
+        ...patchRow('tradeProducts', row, { ...changedValues, cropId }),
+        ...splitOffOtherCrops(catalog, row, cropId, createId),
+      ]
+    : saveFields(
+        'tradeProducts',
+        { row, newRow: { id, cropId }, fields },
+        form,
+      );
+};
+
+/**
+ * `form` is `{ id, values, initialValues }`, with values shaped as
+ * `readProduct`'s. Changing the directions of a product with no `cropId` splits
+ * it by crop, with ids from `createId`; the other crops keep what they had.
+ */
+export const saveProduct = (catalog, form, createId) => {
+  const { id, values, initialValues } = form;
+  const isNew = !catalog.getProduct(id);
+  return [
+    ...saveProductRow(catalog, form, createId),
+    ...saveLinks(catalog, {
+      table: 'productIngredients',
+      field: 'ingredientId',
+      productId: id,
+      ids: values.ingredientIds,
+      initialIds: isNew ? [] : initialValues.ingredientIds,
+    }),
+    ...saveLinks(catalog, {
+      table: 'productTargets',
+      field: 'pestId',
+      productId: id,
+      ids: values.pestIds.filter(
+        pestId => catalog.getPest(pestId).cropId === values.cropId,
+      ),
+      initialIds: isNew ? [] : initialValues.pestIds,
+    }),
+  ];
+};
