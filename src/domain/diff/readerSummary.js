@@ -1,0 +1,89 @@
+import { groupBy, uniqueBy } from '../../utils/collections';
+import { sortBy } from '../sorting';
+import { groupChanges, isOrderChange } from './changeGroups';
+import { createComparison } from './comparison';
+import { applyEdits, getRowId } from './edits';
+import { diffBundles } from './rowChanges';
+import { mayLengthenWait } from './safety';
+
+// Fields that growers never see.
+const EDITOR_ONLY_FIELDS = ['sortOrder', 'taxonKey'];
+
+/**
+ * Adds an update to `seenRows`, the edits that turn the current bundle back into
+ * the one that the reader last saw. It is safe to repeat, and to store before
+ * `nextBundle` is: a row that still has its seen value shows no change.
+ */
+export const addSeenRows = (seenRows, currentBundle, nextBundle) =>
+  uniqueBy(
+    [
+      ...diffBundles(currentBundle, nextBundle).map(
+        ({ table, key, before }) => ({ table, key, row: before }),
+      ),
+      ...seenRows,
+    ],
+    getRowId,
+  );
+
+const isProductWithdrawn = ({ subject, action, details }) =>
+  subject.type === 'product' &&
+  (action === 'removed' ||
+    details.some(detail => detail.field === 'targetsRemoved'));
+
+const getReaderRank = group => {
+  const ranks = [
+    group.details.some(mayLengthenWait),
+    isProductWithdrawn(group),
+    group.needsLabelCheck,
+    true,
+  ];
+  return ranks.indexOf(true);
+};
+
+const toReaderChange = group => ({
+  ...group,
+  details: group.details.filter(
+    ({ field }) => !EDITOR_ONLY_FIELDS.includes(field),
+  ),
+  isUrgent: group.details.some(mayLengthenWait) || isProductWithdrawn(group),
+});
+
+const getCropIds = ({ subject, cropIds }) => {
+  if (subject.type === 'crop') {
+    return [subject.key];
+  }
+  return cropIds.length > 0 ? cropIds : [null];
+};
+
+/**
+ * Returns `{ sections, changeCount, urgentCount }` for the changes since the
+ * reader's `seenRows`. A section is `{ cropId, cropName, changes }`, with a null
+ * crop for ingredients and groups. Longer waits and removed products come first,
+ * and so do the crops that have them.
+ */
+export const summarizeForReader = (seenRows, bundle) => {
+  const seenBundle = applyEdits(bundle, seenRows);
+  const { getCropName } = createComparison(seenBundle, bundle);
+  const changes = sortBy(
+    groupChanges(diffBundles(seenBundle, bundle), seenBundle, bundle)
+      .filter(group => !isOrderChange(group))
+      .map(toReaderChange)
+      .filter(group => group.action !== 'changed' || group.details.length > 0),
+    getReaderRank,
+  );
+  const entriesByCrop = groupBy(
+    changes.flatMap(change =>
+      getCropIds(change).map(cropId => ({ cropId, change })),
+    ),
+    entry => entry.cropId,
+  );
+  return {
+    sections: [...entriesByCrop].map(([cropId, entries]) => ({
+      cropId,
+      cropName: getCropName(cropId),
+      changes: entries.map(entry => entry.change),
+    })),
+    changeCount: changes.length,
+    urgentCount: changes.filter(change => change.isUrgent).length,
+  };
+};

@@ -1,0 +1,57 @@
+import { createCatalog } from '../catalog';
+import { MAX_GALLERY_IMAGES } from '../validation/limits';
+import { validateRow } from '../validation/validateRow';
+
+/**
+ * @typedef {object} Blocker
+ * @property {string} table
+ * @property {object} row
+ * @property {string} field
+ * @property {{ code: string }} error
+ */
+
+const getRowBlockers = (table, row) =>
+  Object.entries(validateRow(table, row)).map(([field, error]) => ({
+    table,
+    row,
+    field,
+    error:
+      field === 'position'
+        ? { code: 'tooManyImages', max: MAX_GALLERY_IMAGES }
+        : error,
+  }));
+
+const getMissingContentBlockers = catalog =>
+  catalog.bundle.pests
+    .filter(pest => !catalog.getPestContent(pest.id))
+    .flatMap(pest => getRowBlockers('pestContents', { pestId: pest.id }));
+
+const getWrongCropBlockers = catalog =>
+  catalog.bundle.productTargets
+    .filter(({ productId, pestId }) => {
+      const { cropId } = catalog.getProduct(productId);
+      return cropId && cropId !== catalog.getPest(pestId).cropId;
+    })
+    .map(row => ({
+      table: 'productTargets',
+      row,
+      field: 'pestId',
+      error: { code: 'wrongCrop' },
+    }));
+
+/**
+ * Returns what the server would refuse in `bundle`, the result of `changes`.
+ * The server has already accepted every row that they leave alone.
+ *
+ * @returns {Blocker[]}
+ */
+export const getPublishBlockers = (bundle, changes) => {
+  const catalog = createCatalog(bundle);
+  return [
+    ...changes
+      .filter(change => change.after)
+      .flatMap(({ table, after }) => getRowBlockers(table, after)),
+    ...getMissingContentBlockers(catalog),
+    ...getWrongCropBlockers(catalog),
+  ];
+};

@@ -1,0 +1,69 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { EMPTY_BUNDLE } from '../../domain/bundleTables';
+import { createCatalog } from '../../domain/catalog';
+import { groupChanges } from '../../domain/diff/changeGroups';
+import { getPublishBlockers } from '../../domain/draft/blockers';
+import {
+  buildDraftBundle,
+  getDraftChanges,
+  hasUnpublishedWork,
+} from '../../domain/draft/draft';
+import { getDraftMediaKeys } from '../../domain/draft/mediaKeys';
+import { rebaseDraft } from '../../domain/draft/rebase';
+
+export const selectPublishedBundle = state =>
+  state.bundle.content ?? EMPTY_BUNDLE;
+
+/**
+ * The draft over the active bundle. The stored draft can be older than that
+ * bundle, because the two are not written in one transaction.
+ */
+export const selectDraft = createSelector(
+  [state => state.draft.content, selectPublishedBundle],
+  (draft, published) => rebaseDraft(draft, published),
+  { devModeChecks: { identityFunctionCheck: 'never' } },
+);
+
+const selectChangesByTable = state => selectDraft(state).changesByTable;
+
+export const selectDraftBundle = createSelector(
+  [selectPublishedBundle, selectChangesByTable],
+  buildDraftBundle,
+);
+
+export const selectDraftCatalog = createSelector(
+  [selectDraftBundle],
+  createCatalog,
+);
+
+const selectRowChanges = createSelector(
+  [selectChangesByTable],
+  changesByTable => getDraftChanges({ changesByTable }),
+);
+
+export const selectChangeGroups = createSelector(
+  [selectRowChanges, selectPublishedBundle, selectDraftBundle],
+  groupChanges,
+);
+
+export const selectPublishBlockers = createSelector(
+  [selectDraftBundle, selectRowChanges],
+  getPublishBlockers,
+);
+
+export const selectDraftMediaKeys = createSelector(
+  [selectDraft],
+  getDraftMediaKeys,
+);
+
+export const selectDraftConflictCount = state =>
+  selectDraft(state).conflicts.length;
+
+export const selectDraftChangeCount = state =>
+  selectChangeGroups(state).length + selectDraftConflictCount(state);
+
+export const selectHasUnpublishedWork = state =>
+  hasUnpublishedWork(selectDraft(state));
+
+export const selectNextVersion = state =>
+  selectPublishedBundle(state).version + 1;
