@@ -1,0 +1,134 @@
+import { drawOrchardBackground } from '../shared/backgrounds.mjs';
+import { drawBranch } from '../shared/foliage.mjs';
+import { drawPeach, PEACH_PATH } from '../shared/fruit.mjs';
+import {
+  castShadow,
+  drawGlow,
+  drawMottle,
+  embossGroup,
+  roughenGroup,
+} from '../shared/shading.mjs';
+import { transformGroup } from '../shared/svg.mjs';
+import {
+  createTransform,
+  drawGum,
+  drawLeaves,
+  drawScene,
+  drawShriveledSolid,
+  drawSporeRings,
+  drawSpot,
+} from './symptoms.mjs';
+
+const ROT_STOPS = [
+  [0, '#4e2c17'],
+  [0.6, '#6f4020'],
+  [0.9, '#8a4f24'],
+  [0.95, '#96542ae0'],
+  [1, '#a85c2c00'],
+];
+export const SPORE_COLORS = ['#eee2c8', '#c4b08e', '#7c6748'];
+const WINTER_COLORS = ['#6f6a62', '#9a9c98', '#b9b4a6', '#cfdbe4', '#e6e9ea'];
+
+const drawRot = (x, y, radius, ringRadii) => [
+  roughenGroup(
+    radius / 7,
+    0.014,
+    embossGroup(1.2, 0.04, drawSpot([x, y, radius], ROT_STOPS)),
+  ),
+  drawGlow([x, y, ringRadii.at(-1) * 0.8], '#b9a58388'),
+  castShadow(
+    roughenGroup(6, 0.45, drawSporeRings([x, y], ringRadii, 5.4, SPORE_COLORS)),
+    { offset: 1.6, blur: 1, color: '#241206bb' },
+  ),
+];
+
+const drawSporulatingFruit = () =>
+  drawScene([
+    drawLeaves(
+      'peach',
+      '330,110,128,1.4,-60 800,90,44,1.5,70 860,80,10,1.2,90 250,90,160,1.1,-60',
+    ),
+    drawBranch('-20,50,44 330,104,40 620,112,38 1220,30,28'),
+    drawPeach({
+      ...createTransform(600, 470, -3, 1.68),
+      content: drawRot(50, 30, 158, [6, 16, 28, 42, 62, 70, 92, 112]),
+    }),
+    drawBranch('590,116,30 584,150,24 584,178,28'),
+    drawLeaves('peach', '480,110,142,1.15,-80'),
+  ]);
+
+const drawEarlyLesion = () =>
+  drawScene([
+    drawLeaves(
+      'peach',
+      '900,100,70,1.5,50 420,90,140,1.4,-70 960,110,36,1.2,60',
+    ),
+    drawBranch('-20,10,28 420,90,34 700,116,38 1220,110,44'),
+    drawPeach({
+      ...createTransform(590, 478, 12, 1.62),
+      blush: '#e2553c',
+      content: drawRot(16, 24, 62, [3]),
+    }),
+    drawBranch('670,118,30 654,160,24 648,200,28'),
+    drawLeaves('peach', '730,116,30,1.1,80'),
+  ]);
+
+const drawTouchingFruit = () =>
+  drawScene([
+    drawLeaves(
+      'peach',
+      '260,190,130,1.2,-60 900,180,30,1.2,80 620,190,-50,1,50 500,190,-140,1,-40',
+    ),
+    drawBranch('-20,150,40 400,204,36 800,206,32 1220,130,26'),
+    drawPeach({
+      ...createTransform(830, 490, -8, 1.26),
+      content: drawRot(-160, 0, 170, [10, 30, 48, 70, 96]),
+    }),
+    drawPeach({
+      ...createTransform(390, 490, 6, 1.28),
+      content: drawRot(50, 0, 290, [8, 22, 40, 60, 72, 98, 122, 136, 164, 190]),
+    }),
+    drawBranch('420,208,26 414,266,22') + drawBranch('796,208,26 800,270,22'),
+  ]);
+
+const drawMummy = () =>
+  drawScene(
+    [
+      [
+        drawBranch('860,150,22 980,330,17 1060,600,10'),
+        drawBranch('-20,250,52 300,176,46 620,150,44 1220,170,32', {
+          color: '#6e4a3c',
+          content: drawGlow([600, 156, 90, 40], '#21130ecc'),
+        }),
+      ],
+      transformGroup(
+        createTransform(590, 490, 5, 1.3),
+        drawShriveledSolid(
+          PEACH_PATH,
+          ['#7d5a42', '#4a3126', '#2a1c19'],
+          [
+            drawMottle(PEACH_PATH, '#b3a488', {
+              frequency: 0.012,
+              coverage: 0.4,
+              opacity: 0.6,
+            }),
+            roughenGroup(
+              6,
+              0.45,
+              drawSporeRings([-20, 10], [30, 80, 130], 3.4, SPORE_COLORS),
+            ),
+          ],
+        ),
+      ),
+      drawBranch('606,160,34 612,220,26 610,272,36', { color: '#46302a' }),
+      drawGum('660,160,20 664,184,34'),
+    ],
+    drawOrchardBackground(WINTER_COLORS),
+  );
+
+export const plates = {
+  'peach-brown-rot-1': drawSporulatingFruit,
+  'peach-brown-rot-3': drawEarlyLesion,
+  'peach-brown-rot-4': drawTouchingFruit,
+  'peach-brown-rot-5': drawMummy,
+};
