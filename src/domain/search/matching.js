@@ -5,8 +5,9 @@ const MIN_NAME_PREFIX_LENGTH = 2;
 const MIN_TEXT_WORD_LENGTH = 3;
 const MIN_TEXT_PREFIX_LENGTH = 4;
 const MIN_ONE_TYPO_LENGTH = 4;
-const MIN_TWO_TYPOS_LENGTH = 8;
+const MIN_TWO_TYPOS_LENGTH = 7;
 const PHRASE_BOOST = 2;
+const MAX_TEXT_MATCH_COUNT = 100;
 
 const combineAny = queries => ({ combineWith: 'OR', queries });
 
@@ -38,6 +39,7 @@ export const findUnknownWords = (index, words) =>
  * @property {string[]} words
  * @property {string[]} fuzzyWords The members of `words` that may be typos.
  * @property {'AND' | 'OR'} combineWith
+ * @property {string} [cropId] The crop that is ranked first.
  */
 
 /**
@@ -68,32 +70,40 @@ export const matchNames = (index, query) => {
     .map(hit => ({ entry: index.entries.get(hit.id) }));
 };
 
+// A word too short to complete would hide every match while it is being typed.
+const isUnfinished = (index, word) =>
+  word.length < MIN_TEXT_PREFIX_LENGTH &&
+  !/\d/.test(word) &&
+  (word.length < MIN_TEXT_WORD_LENGTH || index.texts.search(word).length === 0);
+
 /**
- * Returns `{ entry, terms }` for each pest whose text matches, best first.
+ * Returns `{ entry, terms }` for the pests whose text matches, best first. The
+ * list is capped, but never omits a pest of `cropId`.
  *
  * @param {WordQuery} query
  */
 export const matchTexts = (index, query) => {
-  const { words, fuzzyWords, combineWith } = query;
+  const { words, fuzzyWords, combineWith, cropId } = query;
   const lastWord = words[words.length - 1];
-  const canComplete =
-    words.length > 1 || lastWord.length >= MIN_TEXT_PREFIX_LENGTH;
   const createQuery = word => {
-    const isPrefix = canComplete && word === lastWord;
+    const isPrefix = word === lastWord && word.length >= MIN_TEXT_PREFIX_LENGTH;
     return fuzzyWords.includes(word)
       ? createFuzzyQuery(word, isPrefix, 1)
       : createExactQuery(word, isPrefix);
   };
-  // A shorter word is most likely unfinished, and would hide every result.
-  const queries = words
-    .filter(word => word.length >= MIN_TEXT_WORD_LENGTH)
-    .map(createQuery);
+  const textWords = isUnfinished(index, lastWord) ? words.slice(0, -1) : words;
+  const hits = index.texts
+    .search({ combineWith, queries: textWords.map(createQuery) })
+    .filter(
+      (hit, rank) =>
+        rank < MAX_TEXT_MATCH_COUNT ||
+        index.entries.get(hit.id).pest.cropId === cropId,
+    );
   const phrase = [...words.slice(0, -1), getStem(lastWord)].join(' ');
   const getScore = ({ id, score }) =>
     words.length > 1 && index.foldedSymptoms.get(id).includes(phrase)
       ? score * PHRASE_BOOST
       : score;
-  const hits = index.texts.search({ combineWith, queries });
   return sortBy(hits, getScore, 'descending').map(hit => ({
     entry: index.entries.get(hit.id),
     terms: hit.terms,

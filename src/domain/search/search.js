@@ -26,7 +26,7 @@ const matchAll = (index, query) => {
 };
 
 const searchWords = (index, words, cropId) => {
-  const query = { words, fuzzyWords: [], combineWith: 'AND' };
+  const query = { words, fuzzyWords: [], combineWith: 'AND', cropId };
   const exact = matchAll(index, query);
   const fuzzyWords = exact.count === 0 ? findUnknownWords(index, words) : [];
   const isFuzzy = fuzzyWords.length > 0;

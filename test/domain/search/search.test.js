@@ -107,6 +107,14 @@ describe('pest text', () => {
     ]);
   });
 
+  test.each(['gum t', 'gum tr', 'gum tru', 'gum trun'])(
+    'keeps its match while "%s" is being typed',
+    query => {
+      const bundle = createTextBundle({ curculio: 'Gum on the trunk.' });
+      expect(search(query, { bundle })[0].id).toBe('texts');
+    },
+  );
+
   test('matches a gallery caption', () => {
     const bundle = createTextBundle({});
     expect(findNames('spores', { bundle })).toEqual(['Brown rot']);
