@@ -17,6 +17,7 @@ import {
   drawSpot,
   drawSunkenSpot,
   scatterSpots,
+  SUNLIT_COLORS,
   YELLOW_LEAF_COLORS,
 } from './symptoms.mjs';
 
@@ -58,7 +59,7 @@ const drawScab = () =>
     drawLeaves('apple', '840,110,8,1,50'),
     drawBranch('-20,90,30 440,116,34 780,116,38 1220,30,44'),
     drawLeaf('apple', {
-      ...createTransform(400, 130, 158, 1.05),
+      ...createTransform(350, 128, 150, 0.95),
       colors: YELLOW_LEAF_COLORS,
       content: drawOliveBlotches(),
     }),
@@ -88,25 +89,29 @@ const drawScab = () =>
   ]);
 
 const drawBitterRotLesion = ([x, y, radius]) =>
-  roughenGroup(6, 0.025, [
-    drawGlow([x, y, radius * 1.12], '#b9281fbb', 6),
-    drawSunkenSpot(
-      [x, y, radius],
-      [
-        '#3a1f12',
-        '#60361a',
-        '#4d2a15',
-        '#7e4a22',
-        '#6a3c1c',
-        '#a06630',
-        '#ad753a',
-      ],
+  roughenGroup(15, 0.016, [
+    drawGlow([x, y, radius * 1.1], '#a8381f99', 8),
+    embossGroup(
+      1,
+      0.06,
+      drawSunkenSpot(
+        [x, y, radius],
+        [
+          '#3a1f12',
+          '#60361a',
+          '#4d2a15',
+          '#7e4a22',
+          '#6a3c1c',
+          '#94592a',
+          '#a06630',
+        ],
+      ),
     ),
     castShadow(
       drawSporeRings(
         [x, y],
         [0.08, 0.22, 0.38, 0.54, 0.7].map(fraction => fraction * radius),
-        1 + radius / 55,
+        0.8 + radius / 80,
         ['#ffd2ae', '#f2955e', '#b85c2c'],
       ),
       { offset: 1, blur: 0.6 },
@@ -120,7 +125,7 @@ const drawBitterRot = () =>
     drawApple({
       ...createTransform(590, 476, 3, 1.66),
       colors: ['#f7e27c', '#ecb04a', '#cf4a30'],
-      content: parsePoints('36,30,112 -124,70,26').map(drawBitterRotLesion),
+      content: parsePoints('52,36,108 -110,96,22').map(drawBitterRotLesion),
     }),
   ]);
 
@@ -131,10 +136,10 @@ const drawRustSpot = area => {
       [x, y, radius * 1.3],
       [
         [0, '#d9530f'],
-        [0.3, '#f2861a'],
-        [0.56, '#fcc62c'],
-        [0.7, '#e2681c'],
-        [0.78, '#b0301ccc'],
+        [0.3, '#e58a1e'],
+        [0.54, '#efba30'],
+        [0.68, '#de8a22'],
+        [0.77, '#b0481cbb'],
         [0.86, '#c7c23c88'],
         [1, '#c7c23c00'],
       ],
@@ -151,7 +156,7 @@ const drawRustSpot = area => {
 const drawRustLeaf = transform =>
   drawLeaf('apple', {
     ...transform,
-    content: roughenGroup(3, 0.12, [
+    content: roughenGroup(9, 0.07, [
       scatterSpots([200, 8, 170, 90], 14, [2, 6], drawRustSpot),
       parsePoints(
         '84,-34,15 140,50,21 186,-46,24 246,44,16 290,-14,18 70,36,9 200,14,10 336,34,8',
@@ -160,14 +165,17 @@ const drawRustLeaf = transform =>
   });
 
 const drawCedarRust = () =>
-  drawScene([
-    drawRustLeaf(createTransform(230, 240, -18, 1.7)),
-    drawRustLeaf(createTransform(130, 440, 66, 1.4)),
-    drawBranch('60,930,44 100,440,36 190,-20,28') +
-      drawStem('116,340,16 170,350,13 230,372,13') +
-      drawStem('140,230,13 190,252,11'),
-    drawRustLeaf(createTransform(250, 376, 12, 2.2)),
-  ]);
+  drawScene(
+    [
+      drawRustLeaf(createTransform(230, 240, -18, 1.7)),
+      drawRustLeaf(createTransform(116, 500, 46, 1.3)),
+      drawBranch('60,930,44 100,440,36 190,-20,28') +
+        drawStem('116,340,16 160,354,13 200,365,13') +
+        drawStem('136,262,13 190,253,11'),
+      drawRustLeaf(createTransform(250, 376, 12, 2.2)),
+    ],
+    SUNLIT_COLORS,
+  );
 
 export const plates = {
   'apple-scab-1': drawScab,

@@ -1,4 +1,3 @@
-import { drawOrchardBackground } from '../shared/backgrounds.mjs';
 import { drawBranch } from '../shared/foliage.mjs';
 import { getRandom } from '../shared/random.mjs';
 import { castShadow, drawSolid, roughenGroup } from '../shared/shading.mjs';
@@ -98,7 +97,7 @@ const drawBlightedBlossom = transform =>
     roughenGroup(
       5,
       0.5,
-      drawSporeRings([0, 24], [7, 15, 23], 3.6, SPORE_COLORS),
+      drawSporeRings([0, 24], [5, 10, 15, 20, 25], 2.2, SPORE_COLORS),
     ),
   ]);
 
@@ -120,10 +119,9 @@ const drawBlossomBlight = () =>
       drawHealthyBlossom(createTransform(1040, 270, 40, 1.25)),
       drawBlightedBlossom(createTransform(730, 300, -30, 1.7)),
       drawBlightedBlossom(createTransform(570, 346, 4, 2.4)),
-      drawGum('500,268,24 492,300,26 490,326,42') +
-        drawGum('630,250,30 644,270,48'),
+      drawGum('500,270,30 496,292,44') + drawGum('630,250,30 644,270,48'),
     ],
-    drawOrchardBackground(SPRING_COLORS),
+    SPRING_COLORS,
   );
 
 export const plates = { 'peach-brown-rot-2': drawBlossomBlight };

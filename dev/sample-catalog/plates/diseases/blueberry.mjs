@@ -1,14 +1,18 @@
+import { drawBlueberry } from '../shared/berries.mjs';
 import { drawBranch, drawLeaf, drawStem } from '../shared/foliage.mjs';
-import { drawBlueberry } from '../shared/fruit.mjs';
 import {
   createPolylinePath,
   getPolarPoint,
   parsePoints,
 } from '../shared/geometry.mjs';
-import { drawMottle, drawSolid, roughenGroup } from '../shared/shading.mjs';
+import {
+  drawSolid,
+  drawSpeckles,
+  embossGroup,
+  roughenGroup,
+} from '../shared/shading.mjs';
 import {
   blurGroup,
-  createEllipsePath,
   createRadialGradient,
   fillPath,
   strokePath,
@@ -92,7 +96,7 @@ const drawMummyBerries = () =>
     drawBlueberry({ ...createTransform(250, 420, 0, 0.7), crown: [-50, 50] }),
     drawBlueberry({ ...createTransform(810, 350, 0, 0.66), crown: [50, 30] }),
     drawBlueberry({ ...createTransform(940, 590, 0, 0.72), crown: [40, 60] }),
-    drawMummyBerry(createTransform(520, 370, 8, 0.8), [
+    drawMummyBerry(createTransform(520, 380, 8, 0.76), [
       '#f8d3bd',
       '#e2a08c',
       '#b06e74',
@@ -110,39 +114,46 @@ const drawMummyBerries = () =>
   ]);
 
 const drawUnripeSpot = area =>
-  roughenGroup(12, 0.03, [
+  roughenGroup(30, 0.018, [
     drawSpot(
-      [area[0], area[1], area[2] * 1.45],
+      [area[0], area[1], area[2] * 1.5, area[2] * 1.7],
       [
-        [0.55, '#b23a5c'],
-        [0.72, '#8c3a72cc'],
-        [1, '#6a448800'],
+        [0.5, '#8f4658'],
+        [0.72, '#64406caa'],
+        [1, '#54448800'],
       ],
     ),
-    drawSpot(area, [
-      [0, '#e6efc4'],
-      [0.5, '#b9d27c'],
-      [0.85, '#9ab85c'],
-      [1, '#c4846400'],
-    ]),
-    drawMottle(createEllipsePath(area[0], area[1], area[2] * 0.7), '#ffffff', {
-      frequency: 0.2,
-      opacity: 0.45,
-    }),
+    embossGroup(
+      1.6,
+      0.06,
+      drawSpot(
+        [...area, area[2] * 1.15],
+        [
+          [0, '#b9c98c'],
+          [0.5, '#9db566'],
+          [0.8, '#93a05a'],
+          [1, '#a8705c00'],
+        ],
+      ),
+    ),
+    drawSpeckles([area[0], area[1], area[2] * 0.7], 160, ['#eef2dc'], 1.3),
   ]);
 
 const drawPaleSpots = () =>
-  roughenGroup(
-    4,
-    0.1,
-    parsePoints('110,-30,20 190,44,26 250,-30,23 320,30,15 90,36,11').map(
-      area =>
-        drawSpot(area, [
-          [0, '#f2f3cf'],
-          [0.6, '#dbe79c'],
-          [0.85, '#bcd46c'],
-          [1, '#bcd46c00'],
-        ]),
+  transformGroup(
+    { opacity: 0.85 },
+    roughenGroup(
+      9,
+      0.06,
+      parsePoints('110,-30,20 190,44,26 250,-30,23 320,30,15 90,36,11').map(
+        area =>
+          drawSpot(area, [
+            [0, '#dbe3a0'],
+            [0.6, '#c8da80'],
+            [0.85, '#aeca60'],
+            [1, '#aeca6000'],
+          ]),
+      ),
     ),
   );
 
@@ -167,13 +178,13 @@ const drawExobasidium = () =>
     drawBlueberry({ ...createTransform(620, 380, 0, 0.62), crown: [20, -10] }),
     drawBlueberry({
       ...createTransform(830, 560, 0, 0.92),
-      crown: [90, 80],
-      content: drawUnripeSpot([-30, -30, 62]),
+      crown: [-10, 100],
+      content: drawUnripeSpot([76, -50, 64]),
     }),
     drawBlueberry({
       ...createTransform(450, 590, 0, 1.04),
-      crown: [-96, 70],
-      content: drawUnripeSpot([40, -20, 72]),
+      crown: [-110, 50],
+      content: drawUnripeSpot([50, 24, 76]),
     }),
   ]);
 

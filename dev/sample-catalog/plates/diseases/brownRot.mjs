@@ -1,10 +1,10 @@
-import { drawOrchardBackground } from '../shared/backgrounds.mjs';
 import { drawBranch } from '../shared/foliage.mjs';
 import { drawPeach, PEACH_PATH } from '../shared/fruit.mjs';
 import {
   castShadow,
   drawGlow,
   drawMottle,
+  drawSpeckles,
   embossGroup,
   roughenGroup,
 } from '../shared/shading.mjs';
@@ -22,25 +22,46 @@ import {
 const ROT_STOPS = [
   [0, '#4e2c17'],
   [0.6, '#6f4020'],
-  [0.9, '#8a4f24'],
-  [0.95, '#96542ae0'],
+  [0.84, '#84491f'],
+  [0.92, '#8f4a22d0'],
   [1, '#a85c2c00'],
 ];
-export const SPORE_COLORS = ['#eee2c8', '#c4b08e', '#7c6748'];
+export const SPORE_COLORS = ['#e6d6b4', '#c2ab84', '#8c7552'];
 const WINTER_COLORS = ['#6f6a62', '#9a9c98', '#b9b4a6', '#cfdbe4', '#e6e9ea'];
 
-const drawRot = (x, y, radius, ringRadii) => [
-  roughenGroup(
-    radius / 7,
-    0.014,
-    embossGroup(1.2, 0.04, drawSpot([x, y, radius], ROT_STOPS)),
-  ),
-  drawGlow([x, y, ringRadii.at(-1) * 0.8], '#b9a58388'),
-  castShadow(
-    roughenGroup(6, 0.45, drawSporeRings([x, y], ringRadii, 5.4, SPORE_COLORS)),
-    { offset: 1.6, blur: 1, color: '#241206bb' },
-  ),
-];
+const drawRot = (x, y, radius) =>
+  roughenGroup(radius / 4, 0.012, [
+    embossGroup(2, 0.035, drawSpot([x, y, radius, radius * 1.08], ROT_STOPS)),
+    drawGlow([x - radius / 2, y - radius / 2, radius / 3], '#ffe2c030'),
+  ]);
+
+const drawSporeMat = (x, y, radius) => {
+  const getRingRadii = fractions =>
+    fractions.map(fraction => fraction * radius);
+  return roughenGroup(radius / 4, 0.012, [
+    roughenGroup(26, 0.3, drawGlow([x, y, radius * 0.66], '#b5a07acc', 12)),
+    castShadow(
+      roughenGroup(4, 0.6, [
+        drawSporeRings(
+          [x, y],
+          getRingRadii([0.5, 0.58, 0.74, 0.8, 0.92, 1, 1.08]),
+          2.4,
+          SPORE_COLORS,
+        ),
+        drawSporeRings(
+          [x, y],
+          getRingRadii([
+            0.05, 0.12, 0.18, 0.24, 0.3, 0.36, 0.42, 0.48, 0.62, 0.65, 0.68,
+            0.84, 0.86,
+          ]),
+          4.6,
+          SPORE_COLORS,
+        ),
+      ]),
+      { offset: 1.2, blur: 1, color: '#2e1a0a99' },
+    ),
+  ]);
+};
 
 const drawSporulatingFruit = () =>
   drawScene([
@@ -51,10 +72,10 @@ const drawSporulatingFruit = () =>
     drawBranch('-20,50,44 330,104,40 620,112,38 1220,30,28'),
     drawPeach({
       ...createTransform(600, 470, -3, 1.68),
-      content: drawRot(50, 30, 158, [6, 16, 28, 42, 62, 70, 92, 112]),
+      content: drawRot(76, 44, 170) + drawSporeMat(84, 48, 116),
     }),
     drawBranch('590,116,30 584,150,24 584,178,28'),
-    drawLeaves('peach', '480,110,142,1.15,-80'),
+    drawLeaves('peach', '440,110,140,1.1,-80'),
   ]);
 
 const drawEarlyLesion = () =>
@@ -66,8 +87,8 @@ const drawEarlyLesion = () =>
     drawBranch('-20,10,28 420,90,34 700,116,38 1220,110,44'),
     drawPeach({
       ...createTransform(590, 478, 12, 1.62),
-      blush: '#e2553c',
-      content: drawRot(16, 24, 62, [3]),
+      blush: '#c92c33',
+      content: drawRot(96, 62, 66),
     }),
     drawBranch('670,118,30 654,160,24 648,200,28'),
     drawLeaves('peach', '730,116,30,1.1,80'),
@@ -82,11 +103,11 @@ const drawTouchingFruit = () =>
     drawBranch('-20,150,40 400,204,36 800,206,32 1220,130,26'),
     drawPeach({
       ...createTransform(830, 490, -8, 1.26),
-      content: drawRot(-160, 0, 170, [10, 30, 48, 70, 96]),
+      content: drawRot(-160, 0, 180) + drawSporeMat(-170, 0, 100),
     }),
     drawPeach({
       ...createTransform(390, 490, 6, 1.28),
-      content: drawRot(50, 0, 290, [8, 22, 40, 60, 72, 98, 122, 136, 164, 190]),
+      content: drawRot(70, 10, 250) + drawSporeMat(70, 10, 170),
     }),
     drawBranch('420,208,26 414,266,22') + drawBranch('796,208,26 800,270,22'),
   ]);
@@ -112,18 +133,14 @@ const drawMummy = () =>
               coverage: 0.4,
               opacity: 0.6,
             }),
-            roughenGroup(
-              6,
-              0.45,
-              drawSporeRings([-20, 10], [30, 80, 130], 3.4, SPORE_COLORS),
-            ),
+            drawSpeckles([-20, 0, 150], 500, SPORE_COLORS, 1.8),
           ],
         ),
       ),
       drawBranch('606,160,34 612,220,26 610,272,36', { color: '#46302a' }),
       drawGum('660,160,20 664,184,34'),
     ],
-    drawOrchardBackground(WINTER_COLORS),
+    WINTER_COLORS,
   );
 
 export const plates = {

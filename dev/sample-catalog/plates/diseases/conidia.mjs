@@ -30,8 +30,8 @@ const drawSporeChain = (sporeCount, angle) =>
     : transformGroup({ x: 84, angle, scale: 0.97 }, [
         drawConidium(),
         sporeCount % 3 === 0
-          ? drawSporeChain(sporeCount - 1, -24) +
-            drawSporeChain(sporeCount - 2, 36)
+          ? drawSporeChain(sporeCount - 1, -34) +
+            drawSporeChain(sporeCount - 2, 48)
           : drawSporeChain(sporeCount - 1, getRandom(-12, 12)),
       ]);
 
@@ -43,7 +43,7 @@ const drawSporeChains = () =>
   drawSpeckles([600, 450, 700], 160, ['#7d94ad55'], 2.4) +
   blurGroup(
     8,
-    repeatMarkup(9, () =>
+    repeatMarkup(16, () =>
       transformGroup(
         {
           ...createTransform(
@@ -57,7 +57,7 @@ const drawSporeChains = () =>
       ),
     ),
   ) +
-  transformGroup(createTransform(400, 1040, -96, 1.5), drawSporeChain(7, 0)) +
-  transformGroup(createTransform(730, 1060, -72, 1.5), drawSporeChain(5, 0));
+  transformGroup(createTransform(350, 1040, -92, 1.6), drawSporeChain(7, 0)) +
+  transformGroup(createTransform(900, 1060, -84, 1.6), drawSporeChain(5, 0));
 
 export const plates = { 'peach-brown-rot-6': drawSporeChains };

@@ -1,4 +1,3 @@
-import { drawOrchardBackground } from '../shared/backgrounds.mjs';
 import { drawBranch, drawLeaf, drawStem } from '../shared/foliage.mjs';
 import { drawPear } from '../shared/fruit.mjs';
 import {
@@ -30,10 +29,10 @@ import {
   drawScene,
   drawSpot,
   scatterSpots,
+  SUNLIT_COLORS,
   YELLOW_LEAF_COLORS,
 } from './symptoms.mjs';
 
-const SUMMER_COLORS = ['#4f7d2a', '#7ba53f', '#a5c262', '#c8dda0', '#dcebd0'];
 const BLIGHT_COLORS = [
   ['#6e4526', '#3a2417', '#1c1310'],
   ['#94592a', '#59321a', '#2a1a12'],
@@ -97,10 +96,10 @@ const drawFireBlight = () =>
     [
       drawLeaves(
         'pear',
-        '250,800,200,0.8,40 262,760,-6,0.8,50 280,640,214,0.7,-40',
+        '250,810,196,0.7,40 262,760,-6,0.85,50 280,650,214,0.66,-40',
       ),
       parsePoints(
-        '400,290,128,0.66,-60 690,130,62,0.7,70 850,250,56,0.62,70',
+        '400,290,140,0.74,-60 690,130,76,0.8,70 850,240,40,0.66,90 520,166,168,0.66,-110',
       ).map(drawBlightedLeaf),
       drawBranch(
         '230,930,36 284,620,31 370,340,27 510,170,23 690,126,19 840,220,15 880,370,11 836,470,7',
@@ -110,7 +109,7 @@ const drawFireBlight = () =>
         },
       ),
       parsePoints(
-        '440,240,80,0.78,50 590,136,88,0.74,-50 876,340,66,0.56,60 838,466,112,0.52,-60 334,430,74,0.56,40',
+        '440,240,74,0.92,50 590,136,84,0.86,-50 876,340,66,0.56,60 838,466,112,0.52,-60 334,430,74,0.56,40',
       ).map(drawBlightedLeaf),
       [
         '312,520,12 318,544,24',
@@ -118,7 +117,7 @@ const drawFireBlight = () =>
         '520,170,10 522,194,21',
       ].map(drawGum),
     ],
-    drawOrchardBackground(SUMMER_COLORS),
+    SUNLIT_COLORS,
   );
 
 const drawFabraeaSpot = ([x, y, radius]) =>
@@ -127,9 +126,9 @@ const drawFabraeaSpot = ([x, y, radius]) =>
     [
       [0, '#0f0908'],
       [0.16, '#0f0908'],
-      [0.24, '#70482c'],
-      [0.55, '#45241b'],
-      [0.74, '#5c2030dd'],
+      [0.24, '#523420'],
+      [0.55, '#331c15'],
+      [0.74, '#4a1e24dd'],
       [1, '#8f3a3000'],
     ],
   );
@@ -146,7 +145,7 @@ const drawSpottedLeaf = (transform, colors) =>
 
 const drawFabraeaLeafSpot = () =>
   drawScene([
-    drawSpottedLeaf(createTransform(880, 110, 24, 0.95)),
+    drawSpottedLeaf(createTransform(900, 100, 24, 0.95)),
     drawBranch('-20,110,24 440,96,28 840,90,32 1220,20,36') +
       drawStem('420,98,11 370,150,9') +
       drawStem('520,96,11 512,190,10'),

@@ -1,15 +1,14 @@
+import { drawStrawberry } from '../shared/berries.mjs';
 import { drawStem } from '../shared/foliage.mjs';
-import { drawStrawberry } from '../shared/fruit.mjs';
 import { parsePoints } from '../shared/geometry.mjs';
 import {
-  castShadow,
   drawGlow,
   drawHairs,
   drawSpeckles,
   embossGroup,
   roughenGroup,
 } from '../shared/shading.mjs';
-import { transformGroup } from '../shared/svg.mjs';
+import { createEllipsePath, fillPath, transformGroup } from '../shared/svg.mjs';
 import {
   createTransform,
   drawLeaves,
@@ -17,6 +16,7 @@ import {
   drawSporeRings,
   drawSpot,
   drawSunkenSpot,
+  scatterSpots,
 } from './symptoms.mjs';
 
 const drawStrawberryLeaves = (x, y, angle) =>
@@ -27,37 +27,43 @@ const drawStrawberryLeaves = (x, y, angle) =>
 
 const drawMold = () => {
   const patches = parsePoints(
-    '60,-70,104,84 96,-10,76,90 30,10,80,80 60,70,56,60',
+    '96,-70,84,76 110,-10,62,80 30,-20,84,80 66,60,66,76 10,70,50,54 40,130,40,46',
   );
   return [
-    castShadow(
-      roughenGroup(
-        34,
-        0.06,
-        embossGroup(
-          3.4,
-          0.07,
-          patches.map(area =>
-            drawSpot(area, [
-              [0, '#8e8982'],
-              [0.62, '#a39e96'],
-              [0.85, '#d9d5cddd'],
-              [1, '#efece600'],
-            ]),
-          ),
+    roughenGroup(
+      40,
+      0.09,
+      patches.map(([x, y, radiusX, radiusY]) =>
+        drawGlow([x, y, radiusX * 1.05, radiusY * 1.05], '#e6e0d4aa', 9),
+      ),
+    ),
+    roughenGroup(
+      16,
+      0.4,
+      embossGroup(
+        5,
+        0.028,
+        patches.map(area =>
+          drawSpot(area, [
+            [0, '#8c8478'],
+            [0.6, '#968e82'],
+            [1, '#b5aea200'],
+          ]),
         ),
       ),
-      { offset: 4, blur: 4, color: '#2a140866' },
     ),
-    patches.map(area =>
-      drawHairs(area, 650, ['#e9e6df', '#bdb8b0', '#77726c'], {
-        length: 13,
-        width: 0.5,
-        spread: 180,
-      }),
-    ),
-    patches.map(area =>
-      drawSpeckles(area, 600, ['#5f5a55', '#807a72', '#dedad2'], 1.2),
+    drawGlow([128, 30, 30, 100], '#2e261e66', 20),
+    drawGlow([10, -40, 40, 44], '#f2eee455', 20),
+    transformGroup(
+      { opacity: 0.55 },
+      patches.map(area => [
+        drawHairs(area, 700, ['#ddd8cc', '#b5aea2', '#7a7268'], {
+          length: 11,
+          width: 0.4,
+          spread: 180,
+        }),
+        drawSpeckles(area, 600, ['#5f584e', '#7a7268', '#d5cfc2'], 1),
+      ]),
     ),
   ];
 };
@@ -77,8 +83,10 @@ const drawGrayMold = () => {
     ),
   );
   return drawScene([
-    drawStrawberryLeaves(250, 230, 170),
-    drawStrawberryLeaves(930, 200, -10),
+    drawStem('400,-20,12 330,130,11 270,230,9') +
+      drawStem('860,-20,12 880,100,11 920,200,9'),
+    drawStrawberryLeaves(270, 230, 150),
+    drawStrawberryLeaves(920, 200, 10),
     drawStem('660,-20,16 900,180,14 980,400,12') +
       drawStem('720,-20,18 684,80,18'),
     drawStrawberry(createTransform(1000, 590, -10, 0.8)),
@@ -90,37 +98,48 @@ const drawGrayMold = () => {
 };
 
 const drawAnthracnoseLesion = ([x, y, radius]) =>
-  roughenGroup(7, 0.05, [
-    drawGlow([x, y, radius * 1.18], '#7c3414cc', 5),
-    drawSunkenSpot(
-      [x, y, radius],
-      ['#5c3219', '#2f1a10', '#24130d', '#6b3a1c'],
+  roughenGroup(12, 0.03, [
+    drawGlow([x, y, radius * 1.16], '#7c2c14dd', 6),
+    embossGroup(
+      1.4,
+      0.09,
+      drawSunkenSpot(
+        [x, y, radius, radius * 1.1],
+        ['#5c3219', '#3d2214', '#3a2013', '#74401e'],
+      ),
+    ),
+    roughenGroup(
+      18,
+      0.16,
+      drawGlow([x, y, radius * 0.42], '#e58a52aa', radius / 7),
     ),
     drawSporeRings(
       [x, y],
-      [0.1, 0.26, 0.46].map(fraction => fraction * radius),
-      2.6,
-      ['#ffc596', '#f08a4c', '#a44a1e'],
+      [0.12, 0.24, 0.36, 0.5].map(fraction => fraction * radius),
+      1.7,
+      ['#ffc596', '#f08a4c', '#b85c2c'],
     ),
-    drawSpeckles([x, y, radius * 0.9], 9, ['#a8823c'], 3),
+    scatterSpots([x, y, radius * 0.9], Math.round(radius / 6), [2, 3], area =>
+      fillPath(createEllipsePath(...area, area[2] * 1.7), '#8f6a30'),
+    ),
   ]);
 
 const drawAnthracnose = () =>
   drawScene([
-    drawStrawberryLeaves(930, 220, -20),
-    drawStrawberryLeaves(240, 180, 190),
-    drawStem('420,-20,16 280,170,13 250,340,11') +
+    drawStem('330,-20,12 300,90,11 250,170,9') +
+      drawStem('860,-20,12 890,120,11 940,220,9'),
+    drawStrawberryLeaves(940, 220, 20),
+    drawStrawberryLeaves(250, 170, 160),
+    drawStem('420,-20,16 320,170,13 284,350,10') +
       drawStem('640,-20,18 630,80,18'),
     drawStrawberry({
       ...createTransform(230, 560, 10, 0.85),
       colors: ['#f4f2c6', '#d8df9a', '#dd9a6a'],
-      content: drawAnthracnoseLesion([0, 20, 50]),
+      content: drawAnthracnoseLesion([60, 30, 48]),
     }),
     drawStrawberry({
       ...createTransform(670, 470, -10, 1.58),
-      content: parsePoints('44,6,70 -84,-20,36 -24,122,34').map(
-        drawAnthracnoseLesion,
-      ),
+      content: parsePoints('-30,24,72 52,104,36').map(drawAnthracnoseLesion),
     }),
   ]);
 

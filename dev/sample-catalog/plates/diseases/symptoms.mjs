@@ -24,13 +24,26 @@ import {
   filterGroup,
   repeatMarkup,
   strokePath,
+  transformGroup,
 } from '../shared/svg.mjs';
 
 export const YELLOW_LEAF_COLORS = ['#e9dc58', '#b9bb3a', '#6f9630'];
 
-/** Draws `layers` back to front over `background`, each with a shadow. */
-export const drawScene = (layers, background = drawOrchardBackground()) =>
-  background + layers.map(layer => castShadow(layer)).join('');
+export const SUNLIT_COLORS = [
+  '#5f8440',
+  '#93b063',
+  '#b9cc8a',
+  '#d5e2b0',
+  '#e9efd6',
+];
+const SHADE_COLORS = ['#12240f', '#1f3a1a', '#3a5c28', '#587a36', '#93ab5c'];
+
+/** Draws `layers` back to front, each with a shadow, over blurred foliage. */
+export const drawScene = (layers, backgroundColors = SHADE_COLORS) =>
+  drawOrchardBackground(backgroundColors) +
+  layers
+    .map(layer => castShadow(layer, { offset: 9, blur: 8, color: '#0c120650' }))
+    .join('');
 
 export const createTransform = (x, y, angle = 0, scale = 1) => ({
   x,
@@ -39,10 +52,16 @@ export const createTransform = (x, y, angle = 0, scale = 1) => ({
   scale,
 });
 
-/** Draws healthy leaves from 'x,y,angle,scale,bend' tuples. */
+/** Draws healthy leaves from 'x,y,angle,scale,bend' tuples. The petiole ends at x, y. */
 export const drawLeaves = (species, tuples) =>
   parsePoints(tuples).map(([x, y, angle, scale, bend]) =>
-    castShadow(drawLeaf(species, { x, y, angle, scale, bend })),
+    castShadow(
+      transformGroup(
+        { x, y, angle, scale },
+        drawLeaf(species, { x: 30, bend }),
+      ),
+      { offset: 4, blur: 4, color: '#0c120644' },
+    ),
   );
 
 /** Fills `area` with concentric `stops`, from the center outward. */
@@ -68,7 +87,7 @@ export const drawSunkenSpot = (area, stops) => {
       fillPath(
         createEllipsePath(x + offset / 2, y + offset * 0.7, radiusX, radiusY),
         '#fff1de',
-        0.6,
+        0.3,
       ),
     ),
     drawSpot(area, stops),
@@ -85,7 +104,7 @@ export const drawSunkenSpot = (area, stops) => {
           ),
           '#140602',
           offset * 4,
-          0.6,
+          0.4,
         ),
       ),
     ),
