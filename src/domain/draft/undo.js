@@ -40,15 +40,16 @@ const revertRows = (draft, published, rowIds) => {
   );
   const removalsById = indexRemovals(changes);
   // A row whose parent stays removed stays removed with it.
-  const removals = [...removalsById.values()].filter(
-    removal =>
-      isReverted(removal) &&
-      getParentRemovals(removal, removalsById).length === 0,
+  const isRestored = removal =>
+    isReverted(removal) &&
+    getParentRemovals(removal, removalsById).every(isRestored);
+  const keptChanges = changes.filter(
+    change => change.after || !isRestored(change),
   );
   return replaceChanges(
     draft,
     published,
-    cancelRemovals(changes, published, removals).changes,
+    cancelRemovals(keptChanges, published, []).changes,
   );
 };
 
@@ -60,7 +61,10 @@ const revertRows = (draft, published, rowIds) => {
 export const undoChanges = (draft, published, changes) =>
   pruneImports(revertRows(draft, published, changes.map(getRowId)));
 
-/** Returns each row of the last import to its state before that import. */
+/**
+ * Returns each row of the last import to its state before that import. An edit
+ * to another row that depends on an imported one is held as a conflict.
+ */
 export const undoImport = (draft, published) => {
   const { rowIds, priorChanges } = draft.imports[draft.imports.length - 1];
   const rowIdSet = new Set(rowIds);
@@ -76,10 +80,14 @@ export const undoImport = (draft, published) => {
     published,
     rowIds,
   );
+  const keptIds = new Set(getDraftChanges(revertedDraft).map(getRowId));
+  const dependentChanges = getDraftChanges(draft).filter(
+    change => !keptIds.has(getRowId(change)) && !rowIdSet.has(getRowId(change)),
+  );
   return mergeIntoDraft(
     revertedDraft,
     published,
-    priorChanges,
+    [...priorChanges, ...dependentChanges],
     applyChanges(draft.context, priorChanges),
   );
 };
