@@ -2,13 +2,14 @@
 
 import re
 from pathlib import Path
-from typing import Annotated, Literal, Self
+from typing import Annotated, Literal, Self, TypeVar
 
 from pydantic import BeforeValidator, Field, SecretStr, field_validator, model_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 ENV_PREFIX = "PETALFALL_"
 BCRYPT_HASH_PATTERN = r"\$2[aby]\$(0[4-9]|[12]\d|3[01])\$[./A-Za-z0-9]{21}[.Oeu][./A-Za-z0-9]{31}"
+MAIL_ADDRESS_PATTERN = r"^[[:word:]+'-]+(\.[[:word:]+'-]+)*@[[:word:]-]+(\.[[:word:]-]+)*$"
 
 
 def split_commas(value: object) -> object:
@@ -17,7 +18,9 @@ def split_commas(value: object) -> object:
     return value
 
 
-CommaSeparated = Annotated[list[str], NoDecode, BeforeValidator(split_commas)]
+Item = TypeVar("Item")
+CommaSeparated = Annotated[list[Item], NoDecode, BeforeValidator(split_commas)]
+MailAddress = Annotated[str, Field(pattern=MAIL_ADDRESS_PATTERN)]
 
 
 class StorageSettings(BaseSettings):
@@ -32,16 +35,17 @@ class StorageSettings(BaseSettings):
 class Settings(StorageSettings):
     passphrase_hash: SecretStr
     token_secret: SecretStr = Field(min_length=16)
-    trusted_proxies: CommaSeparated = ["127.0.0.1", "::1"]
-    cors_origins: CommaSeparated = []
+    trusted_proxies: CommaSeparated[str] = ["127.0.0.1", "::1"]
+    cors_origins: CommaSeparated[str] = []
 
     mail_host: str | None = None
     mail_port: int = Field(default=587, ge=1, le=65535)
     mail_security: Literal["starttls", "tls", "none"] = "starttls"
     mail_username: str | None = None
     mail_password: SecretStr = SecretStr("")
-    mail_sender: str | None = None
-    mail_recipients: CommaSeparated = []
+    mail_sender: MailAddress | None = None
+    mail_recipients: CommaSeparated[MailAddress] = []
+    mail_retry_seconds: float = Field(default=120, gt=0)
 
     @field_validator("passphrase_hash")
     @classmethod

@@ -1,0 +1,5 @@
+import sys
+
+from petalfall.cli import main
+
+sys.exit(main())

@@ -1,0 +1,53 @@
+"""The production server: one uvicorn worker."""
+
+import logging
+import resource
+import socket
+from contextlib import suppress
+
+import uvicorn
+
+from petalfall.config import Settings
+from petalfall.main import create_app
+from petalfall.operations.lock import lock_storage
+
+CONNECTION_BACKLOG = 2048
+OPEN_FILE_LIMIT = 65_536
+
+
+def raise_open_file_limit() -> None:
+    """Raise the soft limit, often 1,024: each open app holds a socket."""
+    soft_limit, hard_limit = resource.getrlimit(resource.RLIMIT_NOFILE)
+    ceiling = OPEN_FILE_LIMIT if hard_limit == resource.RLIM_INFINITY else hard_limit
+    with suppress(ValueError, OSError):
+        resource.setrlimit(resource.RLIMIT_NOFILE, (max(soft_limit, ceiling), hard_limit))
+
+
+def open_listener(host: str, port: int) -> socket.socket:
+    """Listen on `host` and `port`, and print the address, which port 0 leaves to the system."""
+    is_ipv6 = ":" in host
+    family = socket.AF_INET6 if is_ipv6 else socket.AF_INET
+    listener = socket.create_server((host, port), family=family, backlog=CONNECTION_BACKLOG)
+    # Accepted sockets inherit this. Without it, a body waits 40 ms for the headers' ACK.
+    listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
+    url_host = f"[{host}]" if is_ipv6 else host
+    print(f"http://{url_host}:{listener.getsockname()[1]}", flush=True)
+    return listener
+
+
+def run_server(settings: Settings, host: str, port: int) -> None:
+    logging.basicConfig(format="%(levelname)s: %(name)s: %(message)s")
+    raise_open_file_limit()
+    config = uvicorn.Config(
+        create_app(settings),
+        access_log=False,
+        backlog=CONNECTION_BACKLOG,
+        forwarded_allow_ips=settings.trusted_proxies,
+        server_header=False,
+        timeout_graceful_shutdown=10,
+        # Clients send nothing, and a compressor per socket costs more than it saves.
+        ws_max_size=1024,
+        ws_per_message_deflate=False,
+    )
+    with lock_storage(settings), open_listener(host, port) as listener:
+        uvicorn.Server(config).run(sockets=[listener])
