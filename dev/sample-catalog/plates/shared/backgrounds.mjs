@@ -13,6 +13,14 @@ import {
 
 const FOLIAGE_COLORS = ['#1f3d17', '#35601f', '#4f7d2a', '#7ba53f', '#a5c262'];
 
+export const SUNLIT_FOLIAGE_COLORS = [
+  '#6b9440',
+  '#8fb456',
+  '#a9c76c',
+  '#c9dc92',
+  '#e2ecb8',
+];
+
 const getRandomPosition = () => ({
   x: getRandom(0, WIDTH),
   y: getRandom(0, HEIGHT),
