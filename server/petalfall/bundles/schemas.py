@@ -3,7 +3,7 @@
 from typing import Annotated, Literal
 
 from pydantic import AfterValidator, ConfigDict, Field
-from pydantic_core import PydanticCustomError
+from pydantic_core import PydanticCustomError, PydanticKnownError
 
 from petalfall.limits import MAX_AUDIO_SECONDS, MAX_GALLERY_IMAGES, MAX_TEXT_LENGTH, MAX_VERSION
 from petalfall.media.schemas import MediaKey
@@ -11,6 +11,7 @@ from petalfall.schemas import ApiModel, Manifest, Text
 
 # The largest integer that JavaScript represents exactly.
 MAX_SAFE_INTEGER = 2**53 - 1
+MIN_PEST_NAME_LENGTH = 2
 
 
 def refuse_blank(text: str) -> str:
@@ -19,8 +20,16 @@ def refuse_blank(text: str) -> str:
     return text
 
 
+def check_pest_name(name: str) -> str:
+    if len(name.strip()) < MIN_PEST_NAME_LENGTH:
+        raise PydanticKnownError("string_too_short", {"min_length": MIN_PEST_NAME_LENGTH})
+    return name
+
+
 RequiredText = Annotated[Text, AfterValidator(refuse_blank)]
-PestName = Annotated[str, Field(min_length=2, max_length=80), AfterValidator(refuse_blank)]
+PestName = Annotated[
+    str, Field(min_length=MIN_PEST_NAME_LENGTH, max_length=80), AfterValidator(check_pest_name)
+]
 Identifier = Annotated[str, Field(min_length=1, max_length=MAX_TEXT_LENGTH)]
 SortOrder = Annotated[int, Field(ge=-MAX_SAFE_INTEGER, le=MAX_SAFE_INTEGER)]
 Count = Annotated[int, Field(ge=0, le=MAX_SAFE_INTEGER)]

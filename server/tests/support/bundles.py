@@ -40,3 +40,11 @@ def create_bundle(**overrides):
             {"productId": "50w", "pestId": "scab"},
         ],
     } | overrides
+
+
+def create_gallery_image(position=1, key="rot.jpg"):
+    return {"id": f"image-{position}", "pestId": "rot", "key": key, "position": position}
+
+
+def create_illustrated_bundle(key="rot.jpg", **overrides):
+    return create_bundle(galleryImages=[create_gallery_image(key=key)], **overrides)
