@@ -17,6 +17,7 @@ from petalfall.errors import DomainError, InvalidInputError
 from petalfall.main import create_api
 from petalfall.operations.backup import create_backup, restore_backup
 from petalfall.operations.serve import run_server
+from petalfall.spreadsheets import command as check_spreadsheet
 
 SettingsType = TypeVar("SettingsType", bound=StorageSettings)
 
@@ -102,6 +103,9 @@ def create_parser() -> ArgumentParser:
     restore.add_argument("archive", type=Path)
     restore.add_argument("--replace", action="store_true", help="discard the current content")
     restore.set_defaults(run=run_restore)
+
+    check = commands.add_parser("check-spreadsheet", help="import a file into an empty catalog")
+    check_spreadsheet.configure_parser(check)
 
     return parser
 

@@ -18,6 +18,7 @@ from petalfall.drafts import router as drafts
 from petalfall.error_handlers import register_error_handlers
 from petalfall.media import router as media
 from petalfall.notifications import router as notifications
+from petalfall.spreadsheets import router as spreadsheets
 from petalfall.taxonomy import router as taxonomy
 
 API_VERSION = "1.0.0"
@@ -33,6 +34,7 @@ ROUTERS = [
     bundles.editor_router,
     media.editor_router,
     drafts.router,
+    spreadsheets.router,
 ]
 
 

@@ -1,0 +1,1 @@
+"""Turns a grid into typed entries, without reference to a catalog."""
