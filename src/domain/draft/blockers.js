@@ -1,6 +1,9 @@
+import { TABLE_NAMES } from '../bundleTables';
 import { createCatalog } from '../catalog';
+import { findRow } from '../diff/edits';
 import { MAX_GALLERY_IMAGES } from '../validation/limits';
 import { validateRow } from '../validation/validateRow';
+import { getMediaField, getRowMediaKey } from './mediaKeys';
 
 /**
  * @typedef {object} Blocker
@@ -55,3 +58,27 @@ export const getPublishBlockers = (bundle, changes) => {
     ...getWrongCropBlockers(catalog),
   ];
 };
+
+/** Returns a blocker for each of the server's `issues` that names a row of `bundle`. */
+export const getIssueBlockers = (bundle, issues) =>
+  issues.flatMap(({ table, rowKey, field, code, mediaKey }) => {
+    const row = TABLE_NAMES.includes(table) && findRow(bundle, table, rowKey);
+    return row
+      ? [{ table, row, field, error: { code, mediaKey, isFromServer: true } }]
+      : [];
+  });
+
+/** Returns a blocker for each of `changes` that uses the refused file `mediaKey`. */
+export const getMediaBlockers = (bundle, changes, { mediaKey, code }) =>
+  getIssueBlockers(
+    bundle,
+    changes
+      .filter(({ table, after }) => getRowMediaKey(table, after) === mediaKey)
+      .map(({ table, key }) => ({
+        table,
+        rowKey: key,
+        field: getMediaField(table),
+        code,
+        mediaKey,
+      })),
+  );

@@ -7,20 +7,23 @@ const MEDIA_FIELDS = {
   galleryImages: 'key',
 };
 
+export const getMediaField = table => MEDIA_FIELDS[table];
+
 /** Returns the media key that `row` refers to, or null. */
 export const getRowMediaKey = (table, row) =>
   row?.[MEDIA_FIELDS[table]] ?? null;
 
-/** Returns the keys that the draft uses, or can use again by an undo or a choice. */
-export const getDraftMediaKeys = draft => {
-  const changes = [
-    ...getDraftChanges(draft),
-    ...draft.conflicts.flatMap(conflict => conflict.changes),
-    ...draft.imports.flatMap(step => step.priorChanges),
-  ];
-  return new Set(
+export const getChangedMediaKeys = changes =>
+  new Set(
     changes
       .map(({ table, after }) => getRowMediaKey(table, after))
       .filter(Boolean),
   );
-};
+
+/** Returns the keys that the draft uses, or can use again by an undo or a choice. */
+export const getDraftMediaKeys = draft =>
+  getChangedMediaKeys([
+    ...getDraftChanges(draft),
+    ...draft.conflicts.flatMap(conflict => conflict.changes),
+    ...draft.imports.flatMap(step => step.priorChanges),
+  ]);

@@ -1,4 +1,4 @@
-import { groupBy } from '../../utils/collections';
+import { groupBy, indexBy } from '../../utils/collections';
 import { findRow, getRowId } from '../diff/edits';
 import { applyChanges, areRowsEqual, isEffective } from '../diff/rowChanges';
 import { collectContext } from './context';
@@ -81,6 +81,7 @@ export const mergeChanges = (changes, source, target) => {
   const merged = mergeRows(changes, source, target);
   const parented = separateOrphans(merged.changes, target);
   const kept = cancelRemovals(parented.changes, target, merged.removals);
+  const changesById = indexBy(changes, getRowId);
   return {
     changes: kept.changes,
     conflicts: [
@@ -90,7 +91,9 @@ export const mergeChanges = (changes, source, target) => {
         source,
         applyChanges(target, kept.changes),
       ),
-      ...kept.roots.map(root => createRowConflict('deleteOfEdited', root)),
+      ...kept.roots.map(root =>
+        createRowConflict('deleteOfEdited', changesById.get(getRowId(root))),
+      ),
     ],
   };
 };

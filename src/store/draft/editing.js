@@ -2,7 +2,8 @@ import { applyHeldEdit, discardHeldEdit } from '../../domain/draft/conflicts';
 import { EMPTY_DRAFT } from '../../domain/draft/draft';
 import { applyEditsToDraft } from '../../domain/draft/editDraft';
 import { undoChanges, undoImport } from '../../domain/draft/undo';
-import { selectDraft, selectPublishedBundle } from './selectors';
+import { selectPublishedBundle } from '../bundle/selectors';
+import { selectDraft } from './selectors';
 import { draftReplaced } from './slice';
 
 /** Stores `transform(draft, published)` as the draft, in one action. */
@@ -33,3 +34,11 @@ export const setReleaseNotes = releaseNotes =>
   updateDraft(draft => ({ ...draft, releaseNotes }));
 
 export const discardDraft = () => draftReplaced(EMPTY_DRAFT);
+
+/** Stores the draft as `selectDraft` has rebased it on a new bundle. */
+export const storeRebasedDraft = () => (dispatch, getState) => {
+  const { content } = getState().draft;
+  if (content.baseId !== null) {
+    dispatch(updateDraft(draft => draft));
+  }
+};

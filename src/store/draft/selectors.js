@@ -1,5 +1,4 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { EMPTY_BUNDLE } from '../../domain/bundleTables';
 import { createCatalog } from '../../domain/catalog';
 import { groupChanges } from '../../domain/diff/changeGroups';
 import { getPublishBlockers } from '../../domain/draft/blockers';
@@ -10,9 +9,7 @@ import {
 } from '../../domain/draft/draft';
 import { getDraftMediaKeys } from '../../domain/draft/mediaKeys';
 import { rebaseDraft } from '../../domain/draft/rebase';
-
-export const selectPublishedBundle = state =>
-  state.bundle.content ?? EMPTY_BUNDLE;
+import { selectPublishedBundle } from '../bundle/selectors';
 
 /**
  * The draft over the active bundle. The stored draft can be older than that
@@ -64,6 +61,3 @@ export const selectDraftChangeCount = state =>
 
 export const selectHasUnpublishedWork = state =>
   hasUnpublishedWork(selectDraft(state));
-
-export const selectNextVersion = state =>
-  selectPublishedBundle(state).version + 1;

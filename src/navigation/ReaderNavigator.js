@@ -1,0 +1,40 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import CropPickerScreen from '../screens/reader/crops/CropPickerScreen';
+import MainScreen from '../screens/reader/main/MainScreen';
+import PestDetailScreen from '../screens/reader/pest/PestDetailScreen';
+import AboutScreen from '../screens/reader/settings/AboutScreen';
+import GlossaryScreen from '../screens/reader/settings/GlossaryScreen';
+import SettingsScreen from '../screens/reader/settings/SettingsScreen';
+import ActiveIngredientsScreen from '../screens/reader/tables/ActiveIngredientsScreen';
+import IngredientProductsScreen from '../screens/reader/tables/IngredientProductsScreen';
+import TradeNamesScreen from '../screens/reader/tables/TradeNamesScreen';
+import WhatChangedScreen from '../screens/reader/whatChanged/WhatChangedScreen';
+import { renderWithCatalogGuard } from './CatalogGuard';
+import { useStackOptions } from './useStackOptions';
+
+const Stack = createNativeStackNavigator();
+
+const ReaderNavigator = () => (
+  <Stack.Navigator screenOptions={useStackOptions()}>
+    <Stack.Screen name="CropPicker" component={CropPickerScreen} />
+    <Stack.Group screenLayout={renderWithCatalogGuard}>
+      <Stack.Screen name="Main" component={MainScreen} />
+      <Stack.Screen name="PestDetail" component={PestDetailScreen} />
+      <Stack.Screen
+        name="ActiveIngredients"
+        component={ActiveIngredientsScreen}
+      />
+      <Stack.Screen
+        name="IngredientProducts"
+        component={IngredientProductsScreen}
+      />
+      <Stack.Screen name="TradeNames" component={TradeNamesScreen} />
+    </Stack.Group>
+    <Stack.Screen name="WhatChanged" component={WhatChangedScreen} />
+    <Stack.Screen name="Settings" component={SettingsScreen} />
+    <Stack.Screen name="Glossary" component={GlossaryScreen} />
+    <Stack.Screen name="About" component={AboutScreen} />
+  </Stack.Navigator>
+);
+
+export default ReaderNavigator;

@@ -1,0 +1,81 @@
+import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { addSeenRows, summarizeForReader } from '../domain/diff/readerSummary';
+import { getBundleId } from '../domain/draft/draft';
+import { uniqueBy } from '../utils/collections';
+import { selectPublishedBundle } from './bundle/selectors';
+import { flushStorage } from './persistence';
+
+const NOTHING_UNSEEN = {
+  /** `{ id, version }` of the bundle that the reader saw before the updates. */
+  seenBundle: null,
+  seenRows: [],
+  /** The notes of unseen bundles that a later one replaced, newest first. */
+  earlierNotes: [],
+};
+
+const whatChangedSlice = createSlice({
+  name: 'whatChanged',
+  initialState: NOTHING_UNSEEN,
+  reducers: {
+    updateRecorded: (_, { payload }) => Object.freeze(payload),
+    whatChangedDismissed: () => NOTHING_UNSEEN,
+  },
+});
+
+export const { whatChangedDismissed } = whatChangedSlice.actions;
+export const whatChangedReducer = whatChangedSlice.reducer;
+
+const isUnseen = (bundle, { seenBundle }) =>
+  seenBundle !== null && seenBundle.id !== getBundleId(bundle);
+
+const getUnseenNotes = (bundle, whatChanged) => {
+  if (!isUnseen(bundle, whatChanged)) {
+    return [];
+  }
+  const { version, releaseNotes: text } = bundle;
+  const notes = [
+    { id: getBundleId(bundle), version, text },
+    ...whatChanged.earlierNotes,
+  ];
+  return uniqueBy(notes, note => note.id).filter(note => note.text);
+};
+
+/** Stores what `nextBundle` will replace. Runs before that bundle is stored. */
+export const recordUpdate = nextBundle => async (dispatch, getState) => {
+  const { bundle, whatChanged } = getState();
+  const { content } = bundle;
+  if (!content) {
+    return;
+  }
+  dispatch(
+    whatChangedSlice.actions.updateRecorded({
+      seenBundle: whatChanged.seenBundle ?? {
+        id: getBundleId(content),
+        version: content.version,
+      },
+      seenRows: addSeenRows(whatChanged.seenRows, content, nextBundle),
+      earlierNotes: getUnseenNotes(content, whatChanged),
+    }),
+  );
+  await dispatch(flushStorage('whatChanged'));
+};
+
+/** Selects the reader's summary with `notes` and versions, or null if there is no news. */
+export const selectWhatChanged = createSelector(
+  [selectPublishedBundle, state => state.whatChanged],
+  (bundle, whatChanged) => {
+    if (bundle.version === 0 || !isUnseen(bundle, whatChanged)) {
+      return null;
+    }
+    const summary = summarizeForReader(whatChanged.seenRows, bundle);
+    const notes = getUnseenNotes(bundle, whatChanged);
+    return summary.changeCount === 0 && notes.length === 0
+      ? null
+      : {
+          ...summary,
+          notes,
+          seenVersion: whatChanged.seenBundle.version,
+          version: bundle.version,
+        };
+  },
+);
