@@ -1,0 +1,34 @@
+import { StyleSheet, Text } from 'react-native';
+import { TYPOGRAPHY, useColors } from '../theme';
+
+const MAX_FONT_SCALE = 2;
+
+/** Text in a `variant` of the type scale and a `color` named in the palette. */
+const AppText = ({
+  variant = 'body',
+  color = 'text',
+  isItalic,
+  isCentered,
+  style,
+  ...props
+}) => (
+  <Text
+    maxFontSizeMultiplier={MAX_FONT_SCALE}
+    {...props}
+    style={[
+      styles[variant],
+      { color: useColors()[color] },
+      isItalic && styles.italic,
+      isCentered && styles.centered,
+      style,
+    ]}
+  />
+);
+
+const styles = StyleSheet.create({
+  ...TYPOGRAPHY,
+  italic: { fontStyle: 'italic' },
+  centered: { textAlign: 'center' },
+});
+
+export default AppText;

@@ -1,0 +1,29 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useContentStyle } from '../hooks/useContentStyle';
+import { RADII, SHADOWS, createStylesHook } from '../theme';
+
+/** Holds a screen's main action below its scrolling content. */
+const BottomBar = ({ style, children }) => {
+  const styles = useStyles();
+  const { paddingHorizontal } = useContentStyle();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, 14);
+  return (
+    <View style={[styles.bar, { paddingHorizontal, paddingBottom }, style]}>
+      {children}
+    </View>
+  );
+};
+
+const useStyles = createStylesHook(colors => ({
+  bar: {
+    gap: 10,
+    paddingTop: 14,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: SHADOWS.bottomBar,
+  },
+}));
+
+export default BottomBar;

@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GAP, GUTTER, RADII } from '../theme';
+import AppText from './AppText';
+import IconButton from './IconButton';
+import Overlay from './Overlay';
+
+/**
+ * A bottom sheet, shown while it is mounted. Its children scroll, unless
+ * `hasOwnList` says that they are a virtualized list. `footer` stays in view.
+ */
+const Sheet = ({ title, subtitle, onClose, hasOwnList, footer, children }) => {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  return (
+    <Overlay
+      label={title}
+      onClose={onClose}
+      containerStyle={[styles.container, { paddingTop: insets.top + 24 }]}
+      panelStyle={[
+        styles.panel,
+        { paddingBottom: Math.max(insets.bottom, 16) },
+      ]}
+    >
+      <View style={styles.heading}>
+        <View style={styles.titles}>
+          <AppText role="heading" variant="title" maxFontSizeMultiplier={1.4}>
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText variant="detail" color="textSecondary">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        <IconButton
+          variant="tinted"
+          icon="close"
+          label={t('actions.close')}
+          onPress={onClose}
+        />
+      </View>
+      {hasOwnList ? (
+        children
+      ) : (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+      )}
+      {footer && <View style={styles.content}>{footer}</View>}
+    </Overlay>
+  );
+};
+
+const styles = StyleSheet.create({
+  container: { justifyContent: 'flex-end' },
+  panel: {
+    maxWidth: 600,
+    gap: GAP,
+    paddingTop: 18,
+    borderTopLeftRadius: RADII.header,
+    borderTopRightRadius: RADII.header,
+  },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP,
+    paddingHorizontal: GUTTER,
+  },
+  titles: { flex: 1 },
+  content: { gap: GAP, paddingHorizontal: GUTTER },
+});
+
+export default Sheet;

@@ -1,0 +1,155 @@
+import { useMemo, useState } from 'react';
+import { Animated, SectionList, View, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { getNextSort } from '../../domain/sorting';
+import { sortRows } from '../../domain/tables';
+import { GUTTER, createStylesHook } from '../../theme';
+import AppText from '../AppText';
+import ColumnHeaders from './ColumnHeaders';
+import { getColumnWidths } from './layout';
+import SectionTitle from './SectionTitle';
+import TableRow from './TableRow';
+
+const MIN_ROW_HEIGHT = 52;
+
+// Keying by index lets a sort update the mounted rows instead of replacing them.
+const getIndexKey = (_, index) => String(index);
+
+/** Returns a scroll handler, and a style that holds a view still as it scrolls. */
+const usePinning = () =>
+  useState(() => {
+    const scrollX = new Animated.Value(0);
+    return {
+      pinnedStyle: { transform: [{ translateX: scrollX }] },
+      onScroll: Animated.event(
+        [{ nativeEvent: { contentOffset: { x: scrollX } } }],
+        { useNativeDriver: true },
+      ),
+    };
+  })[0];
+
+/**
+ * A virtualized table with a frozen first column and sticky, sortable headers.
+ *
+ * A column is `{ id, title, width, term, renderCell, describeCell }`, and
+ * `sortKeys[id]` gives its sort key. A section is `{ key, title, icon, rows,
+ * emptyMessage }`. Keep these and `onRowPress` stable between renders, and
+ * change `contentKey` to return to the top while keeping the sort.
+ */
+const DataTable = ({
+  columns,
+  sections,
+  sortKeys,
+  contentKey,
+  header,
+  footer,
+  onRowPress,
+  onExplain,
+}) => {
+  const styles = useStyles();
+  const { width, height, fontScale } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const { pinnedStyle, onScroll } = usePinning();
+  const [sort, setSort] = useState(null);
+  const [collapsedByKey, setCollapsedByKey] = useState({});
+
+  const viewportWidth = width - insets.left - insets.right;
+  const widths = useMemo(
+    () => getColumnWidths(columns, viewportWidth, fontScale),
+    [columns, fontScale, viewportWidth],
+  );
+  const listSections = useMemo(
+    () =>
+      sections.map(section => ({
+        ...section,
+        data: collapsedByKey[section.key]
+          ? []
+          : sortRows(section.rows, sortKeys, sort),
+      })),
+    [collapsedByKey, sections, sort, sortKeys],
+  );
+  const layout = { columns, widths, pinnedStyle };
+
+  const renderPinned = content => (
+    <Animated.View style={[{ width: viewportWidth }, pinnedStyle]}>
+      {content}
+    </Animated.View>
+  );
+
+  const renderSectionHeader = ({
+    section: { key, title, icon, rows, data },
+  }) => (
+    <View style={styles.sectionHeader}>
+      {title &&
+        renderPinned(
+          <SectionTitle
+            icon={icon}
+            title={title}
+            rowCount={rows.length}
+            isCollapsed={Boolean(collapsedByKey[key])}
+            onToggle={() =>
+              setCollapsedByKey({
+                ...collapsedByKey,
+                [key]: !collapsedByKey[key],
+              })
+            }
+          />,
+        )}
+      {data.length > 0 && (
+        <ColumnHeaders
+          {...layout}
+          sort={sort}
+          onSort={columnId => setSort(getNextSort(sort, columnId))}
+          onExplain={onExplain}
+        />
+      )}
+    </View>
+  );
+
+  const renderSectionFooter = ({ section: { key, rows, emptyMessage } }) =>
+    rows.length === 0 && !collapsedByKey[key]
+      ? renderPinned(
+          <AppText color="textSecondary" style={styles.emptyMessage}>
+            {emptyMessage}
+          </AppText>,
+        )
+      : null;
+
+  return (
+    <Animated.ScrollView
+      testID="table"
+      horizontal
+      bounces={false}
+      overScrollMode="never"
+      scrollEventThrottle={1}
+      onScroll={onScroll}
+      style={{ marginLeft: insets.left, marginRight: insets.right }}
+    >
+      <SectionList
+        key={contentKey}
+        sections={listSections}
+        keyExtractor={getIndexKey}
+        renderItem={({ item }) => (
+          <TableRow {...layout} row={item} onPress={onRowPress} />
+        )}
+        renderSectionHeader={renderSectionHeader}
+        renderSectionFooter={renderSectionFooter}
+        ListHeaderComponent={header && renderPinned(header)}
+        ListFooterComponent={renderPinned(footer)}
+        stickySectionHeadersEnabled
+        initialNumToRender={Math.ceil(height / MIN_ROW_HEIGHT) - 2}
+        windowSize={3}
+        showsVerticalScrollIndicator={false}
+        style={{ width: widths.reduce((sum, value) => sum + value) }}
+        contentContainerStyle={{ paddingBottom: insets.bottom }}
+      />
+    </Animated.ScrollView>
+  );
+};
+
+const useStyles = createStylesHook(colors => ({
+  sectionHeader: { backgroundColor: colors.background },
+  emptyMessage: { padding: GUTTER, backgroundColor: colors.surface },
+}));
+
+export default DataTable;

@@ -1,0 +1,3 @@
+export const PEST_KINDS = ['insect', 'disease'];
+
+export const KIND_ICONS = { insect: 'bug-outline', disease: 'leaf-outline' };

@@ -1,0 +1,40 @@
+import i18next from 'i18next';
+import moment from 'moment';
+
+const BYTES_PER_KILOBYTE = 1024;
+const BYTES_PER_MEGABYTE = 1024 * 1024;
+
+// These read the current language. A component that calls them also calls
+// useTranslation, so that it renders again when the language changes.
+
+export const formatDate = value => moment(value).format('LL');
+export const formatShortDate = value => moment(value).format('ll');
+export const formatTime = value => moment(value).format('LT');
+export const formatDateTime = value => moment(value).format('llll');
+
+/** Formats `seconds` as m:ss. */
+export const formatClipTime = seconds =>
+  moment.utc(Math.round(seconds) * 1000).format('m:ss');
+
+export const formatByteCount = byteCount =>
+  byteCount < BYTES_PER_MEGABYTE
+    ? `${Math.ceil(byteCount / BYTES_PER_KILOBYTE)} KB`
+    : `${(byteCount / BYTES_PER_MEGABYTE).toFixed(1)} MB`;
+
+/** Formats an interval's number ("3 days"), or returns null if it has none. */
+export const formatIntervalAmount = ({ amount, unit }) =>
+  amount === null ? null : i18next.t(`interval.${unit}`, { count: amount });
+
+/** Formats a PHI or REI with its note, or as "See label" if it has neither. */
+export const formatInterval = interval =>
+  [formatIntervalAmount(interval), interval.note].filter(Boolean).join(' · ') ||
+  i18next.t('seeLabel');
+
+export const formatRating = rating =>
+  i18next.t(rating === null ? 'rating.none' : `rating.${rating}`);
+
+/** Formats groups as "FRAC 7, FRAC 11", or as "Unknown group" if there are none. */
+export const formatGroups = groups =>
+  groups
+    .map(({ scheme, code }) => `${scheme ?? ''} ${code}`.trim())
+    .join(', ') || i18next.t('unknownGroup');

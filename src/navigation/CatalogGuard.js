@@ -1,0 +1,37 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCatalog } from '../hooks/useCatalog';
+import { useToast } from '../hooks/useToast';
+
+const findRemovedSubject = (catalog, { cropId, pestId, ingredientId } = {}) => {
+  if (cropId && !catalog.getCrop(cropId)) {
+    return 'crop';
+  }
+  if (pestId && !catalog.getPest(pestId)) {
+    return 'pest';
+  }
+  if (ingredientId && !catalog.getIngredient(ingredientId)) {
+    return 'ingredient';
+  }
+  return null;
+};
+
+/** Steps back, and says why, when an update removes what the route shows. */
+const CatalogGuard = ({ route, navigation, children }) => {
+  const { t } = useTranslation('reader');
+  const showToast = useToast();
+  const isFocused = useIsFocused();
+  const removedSubject = findRemovedSubject(useCatalog(), route.params);
+
+  useEffect(() => {
+    if (removedSubject && isFocused) {
+      showToast({ message: t(`main.removed.${removedSubject}`) });
+      navigation.goBack();
+    }
+  }, [isFocused, navigation, removedSubject, showToast, t]);
+
+  return removedSubject ? null : children;
+};
+
+export const renderWithCatalogGuard = props => <CatalogGuard {...props} />;

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import AppText from '../../../components/AppText';
+import Badge from '../../../components/Badge';
+import Card from '../../../components/Card';
+import MediaImage from '../../../components/MediaImage';
+import Touchable from '../../../components/Touchable';
+import { useCatalog, useIsPreview } from '../../../hooks/useCatalog';
+import { createStylesHook } from '../../../theme';
+import CropDownloadButton from './CropDownloadButton';
+
+const CropCard = ({ crop, width, isLastUsed, onPress }) => {
+  const { t } = useTranslation('reader');
+  const styles = useStyles();
+  const isPreview = useIsPreview();
+  const count = useCatalog().findRows('pests', 'cropId', crop.id).length;
+  const pestCount = t('crops.pestCount', { count });
+  const label = [crop.name, pestCount, isLastUsed && t('crops.lastUsed')];
+  return (
+    <Card style={[styles.card, isLastUsed && styles.lastUsed, { width }]}>
+      <Touchable
+        testID="crop-card"
+        aria-label={label.filter(Boolean).join(', ')}
+        onPress={onPress}
+        style={styles.button}
+      >
+        <MediaImage mediaKey={crop.imageKey} kind="crop" style={styles.image}>
+          {isLastUsed && (
+            <Badge label={t('crops.lastUsed')} style={styles.badge} />
+          )}
+        </MediaImage>
+        <View style={styles.text}>
+          <AppText variant="item">{crop.name}</AppText>
+          <AppText variant="detail" color="textSecondary" style={styles.count}>
+            {pestCount}
+          </AppText>
+        </View>
+      </Touchable>
+      {!isPreview && <CropDownloadButton crop={crop} style={styles.download} />}
+    </Card>
+  );
+};
+
+const useStyles = createStylesHook(colors => ({
+  card: { padding: 0 },
+  lastUsed: {
+    borderColor: colors.accent,
+    boxShadow: `0 0 0 1px ${colors.accent}`,
+  },
+  button: { flexGrow: 1, padding: 8 },
+  image: { aspectRatio: 4 / 3 },
+  badge: { position: 'absolute', top: 6, left: 6 },
+  text: { paddingTop: 8, paddingBottom: 3, paddingLeft: 5, paddingRight: 28 },
+  count: { marginTop: 1 },
+  download: { position: 'absolute', right: 0, bottom: 6 },
+}));
+
+export default CropCard;

@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+import EmptyState from '../../../components/EmptyState';
+import FieldButton from '../../../components/FieldButton';
+import PestSheet from '../../../components/PestSheet';
+import SyncBanner from '../../../components/SyncBanner';
+import SyncRefreshControl from '../../../components/SyncRefreshControl';
+import { KIND_ICONS, PEST_KINDS } from '../../../constants/kinds';
+import { useGridLayout } from '../../../hooks/useGridLayout';
+import { GAP, createStylesHook } from '../../../theme';
+import PestTile from './PestTile';
+
+/** The dropdown and the tiles for the pests of one crop and kind. */
+const PestGrid = ({
+  crop,
+  kind,
+  pests,
+  selectedPest,
+  onSelectKind,
+  onSelectPest,
+}) => {
+  const { t } = useTranslation('reader');
+  const styles = useStyles();
+  const { tileWidth, listProps } = useGridLayout();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const otherKind = PEST_KINDS.find(value => value !== kind);
+
+  const header = (
+    <View style={styles.header}>
+      <SyncBanner />
+      {selectedPest && (
+        <FieldButton
+          testID="pest-dropdown"
+          aria-label={t('main.choosePest', { pest: selectedPest.name })}
+          valueLabel={selectedPest.name}
+          controlStyle={styles.dropdown}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <>
+      <FlatList
+        key={listProps.numColumns}
+        {...listProps}
+        data={pests}
+        initialNumToRender={4}
+        renderItem={({ item: pest }) => (
+          <PestTile
+            pest={pest}
+            width={tileWidth}
+            isSelected={pest === selectedPest}
+            onPress={() => onSelectPest(pest.id)}
+          />
+        )}
+        refreshControl={<SyncRefreshControl />}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <EmptyState
+            icon={KIND_ICONS[kind]}
+            title={t(`main.empty.${kind}`)}
+            message={t('main.empty.message', { crop: crop.name })}
+            actionLabel={t(`main.show.${otherKind}`)}
+            onAction={() => onSelectKind(otherKind)}
+          />
+        }
+      />
+      {isSheetOpen && (
+        <PestSheet
+          cropId={crop.id}
+          kind={kind}
+          value={selectedPest?.id}
+          onSelect={onSelectPest}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+};
+
+const useStyles = createStylesHook(colors => ({
+  header: { gap: GAP },
+  dropdown: { borderColor: colors.divider, backgroundColor: colors.surface },
+}));
+
+export default PestGrid;

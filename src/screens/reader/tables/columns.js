@@ -1,0 +1,101 @@
+import AppText from '../../../components/AppText';
+import GroupBadges from '../../../components/GroupBadges';
+import IntervalText from '../../../components/IntervalText';
+import RatingText from '../../../components/RatingText';
+import ToxicityBadge from '../../../components/ToxicityBadge';
+import { getPhi, getRei } from '../../../domain/intervals';
+import { getIngredientNames } from '../../../domain/tables';
+import { getToxicity } from '../../../domain/toxicity';
+import {
+  formatGroups,
+  formatInterval,
+  formatRating,
+} from '../../../i18n/format';
+import GroupBackground from './GroupBackground';
+import NameCell from './NameCell';
+
+const createTextColumn = (id, width, getText) => ({
+  id,
+  width,
+  describeCell: getText,
+  renderCell: row => <AppText variant="value">{getText(row)}</AppText>,
+});
+
+const createIntervalColumn = (id, getInterval) => ({
+  id,
+  term: id,
+  width: 92,
+  describeCell: product => formatInterval(getInterval(product)),
+  renderCell: product => (
+    <IntervalText interval={getInterval(product)} hasUnit={false} />
+  ),
+});
+
+const addTitles = (t, columns) =>
+  columns.map(column => ({
+    title: t(`tables.columns.${column.id}`),
+    ...column,
+  }));
+
+export const createIngredientColumns = t =>
+  addTitles(t, [
+    {
+      id: 'name',
+      title: t('tables.columns.ingredient'),
+      width: 162,
+      describeCell: row => row.name,
+      renderCell: row => <NameCell name={row.name} hasChevron />,
+      renderBackground: row => <GroupBackground groups={row.groups} />,
+    },
+    {
+      id: 'group',
+      term: 'group',
+      width: 82,
+      describeCell: row => formatGroups(row.groups),
+      renderCell: row => <GroupBadges groups={row.groups} />,
+    },
+    {
+      id: 'efficacy',
+      term: 'efficacy',
+      width: 88,
+      describeCell: row => formatRating(row.rating),
+      renderCell: row => <RatingText rating={row.rating} />,
+    },
+    {
+      ...createTextColumn(
+        'eiq',
+        58,
+        row => row.fieldEIQ ?? t('tables.noValue'),
+      ),
+      term: 'eiq',
+    },
+  ]);
+
+export const createProductColumns = (t, catalog) =>
+  addTitles(t, [
+    {
+      id: 'name',
+      title: t('tables.columns.product'),
+      width: 142,
+      describeCell: product => product.name,
+      renderCell: product => <NameCell name={product.name} />,
+    },
+    createTextColumn('ingredients', 130, product =>
+      getIngredientNames(catalog, product.id),
+    ),
+    createTextColumn(
+      'rate',
+      102,
+      product => product.rateText || t('common:seeLabel'),
+    ),
+    createIntervalColumn('phi', getPhi),
+    createIntervalColumn('rei', getRei),
+    {
+      id: 'toxicity',
+      term: 'toxicity',
+      width: 116,
+      describeCell: product =>
+        t(`common:toxicity.${getToxicity(product.toxicity)}`),
+      renderCell: product => <ToxicityBadge toxicity={product.toxicity} />,
+    },
+  ]);

@@ -1,0 +1,4 @@
+export * from './color';
+export * from './palettes';
+export * from './ThemeProvider';
+export * from './tokens';

@@ -1,0 +1,36 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import App from '../../App';
+import { FAKE_API_URL, installFakeApi } from '../fakes/api';
+import { createFakeDevice } from '../fakes/device';
+import { storeBundle } from './store';
+
+/** Launches the whole app on `device` and waits for the crop picker. */
+export const launchApp = async (device, apiUrl = FAKE_API_URL) => {
+  render(<App apiUrl={apiUrl} device={device} />);
+  await screen.findByRole('heading', { name: 'Petalfall' });
+};
+
+/** Launches the app with `bundle`, if given, both stored and published. */
+export const renderApp = async ({
+  bundle,
+  device = createFakeDevice(),
+} = {}) => {
+  const api = installFakeApi(device);
+  if (bundle) {
+    await storeBundle(device, bundle);
+    api.publishBundle(bundle);
+  }
+  await launchApp(device);
+  return { api, device };
+};
+
+/** Presses the control with `role` whose name equals, or matches, `name`. */
+export const press = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+
+/** From the crop picker, selects a pest on the main screen. */
+export const selectPest = async (cropName, kindLabel, pestName) => {
+  await press(new RegExp(`^${cropName},`));
+  await press(kindLabel, 'tab');
+  await press(pestName, 'radio');
+};
