@@ -5,6 +5,9 @@ import PestDetailScreen from '../screens/reader/pest/PestDetailScreen';
 import AboutScreen from '../screens/reader/settings/AboutScreen';
 import GlossaryScreen from '../screens/reader/settings/GlossaryScreen';
 import SettingsScreen from '../screens/reader/settings/SettingsScreen';
+import SprayBlockScreen from '../screens/reader/sprayLog/SprayBlockScreen';
+import SprayLogScreen from '../screens/reader/sprayLog/SprayLogScreen';
+import SprayRecordFormScreen from '../screens/reader/sprayLog/SprayRecordFormScreen';
 import ActiveIngredientsScreen from '../screens/reader/tables/ActiveIngredientsScreen';
 import IngredientProductsScreen from '../screens/reader/tables/IngredientProductsScreen';
 import TradeNamesScreen from '../screens/reader/tables/TradeNamesScreen';
@@ -30,6 +33,9 @@ const ReaderNavigator = () => (
       />
       <Stack.Screen name="TradeNames" component={TradeNamesScreen} />
     </Stack.Group>
+    <Stack.Screen name="SprayLog" component={SprayLogScreen} />
+    <Stack.Screen name="SprayBlock" component={SprayBlockScreen} />
+    <Stack.Screen name="SprayRecordForm" component={SprayRecordFormScreen} />
     <Stack.Screen name="WhatChanged" component={WhatChangedScreen} />
     <Stack.Screen name="Settings" component={SettingsScreen} />
     <Stack.Screen name="Glossary" component={GlossaryScreen} />

@@ -16,6 +16,7 @@ import {
   storageStatusChanged,
 } from './persistence';
 import { preferencesReducer } from './preferences';
+import sprayLogReducer from './sprayLog/slice';
 import { whatChangedReducer } from './whatChanged';
 
 const createReducers = storage => ({
@@ -38,6 +39,7 @@ const createReducers = storage => ({
     preferencesReducer,
     storage,
   ),
+  sprayLog: createPersistedReducer('sprayLog', sprayLogReducer, storage),
   storage: storageReducer,
   sync: syncReducer,
   whatChanged: createPersistedReducer(

@@ -1,11 +1,12 @@
 import moment from 'moment';
 import { PEST_KINDS } from '../validation/fieldRules';
 
-const TIME_WITH_OFFSET = /T.+(Z|[+-]\d\d:\d\d)$/;
+const TIME_WITH_OFFSET = /[T ].+(Z|[+-]\d\d:?\d\d)$/;
 
 /**
- * `code` is "notBackup", "invalidJson", "newerFormat" or "invalidField"; the
- * last comes with the field's `path`, such as "records[3].endedAt".
+ * `code` is "notBackup", "invalidJson", "newerFormat", "tooLarge" or
+ * "invalidField"; the last comes with the field's `path`, such as
+ * "records[3].endedAt".
  */
 export class BackupError extends Error {
   constructor(code, path = null) {
@@ -84,7 +85,7 @@ const createIntervalReader = unit =>
   });
 
 const readProduct = createObjectReader({
-  productId: readName,
+  productId: allowNull(readName),
   name: readName,
   epaNumber: allowNull(readText),
   ingredients: createArrayReader(readText),

@@ -7,7 +7,7 @@ import { getDefaultTimes } from './sprayTimes';
 export const NEW_BLOCK_ID = 'new';
 
 export const RECORD_RULES = {
-  blockName: { type: 'text', required: true, maxLength: 60 },
+  name: { type: 'text', required: true, maxLength: 80 },
   labelAmount: { type: 'number', minimum: 0, maximum: 999 },
   text: { type: 'text', maxLength: MAX_TEXT_LENGTH },
 };
@@ -15,6 +15,8 @@ export const RECORD_RULES = {
 /** Returns the form's entry for a recorded product, with its typed inputs. */
 export const createProductEntry = product => ({
   product,
+  name: product.name,
+  epaNumber: product.epaNumber ?? '',
   rate: product.rate,
   phi: String(product.phi.labelAmount ?? ''),
   rei: String(product.rei.labelAmount ?? ''),
@@ -25,8 +27,10 @@ const withLabelAmount = (interval, input) => ({
   labelAmount: parseNumber(input).value ?? undefined,
 });
 
-const toRecordedProduct = ({ product, rate, phi, rei }) => ({
+const toRecordedProduct = ({ product, name, epaNumber, rate, phi, rei }) => ({
   ...product,
+  name: name.trim(),
+  epaNumber: epaNumber.trim() || null,
   rate: rate.trim(),
   phi: withLabelAmount(product.phi, phi),
   rei: withLabelAmount(product.rei, rei),
@@ -45,7 +49,7 @@ export const getRecordValues = (record, block) => ({
 
 // With several blocks none is preselected: a wrong guess would leave the sprayed
 // block showing as clear.
-const getInitialBlockId = (cropBlocks, blockId) => {
+export const getInitialBlockId = (cropBlocks, blockId) => {
   if (cropBlocks.some(block => block.id === blockId)) {
     return blockId;
   }
@@ -81,9 +85,8 @@ export const getNewRecordValues = ({
   notes: '',
 });
 
-/** Returns the fields of a record that the form's `values` describe. */
+/** Returns what the form's `values` say was sprayed, when and by whom. */
 export const toRecordFields = values => ({
-  blockId: values.blockId,
   ...values.times,
   products: values.entries.map(toRecordedProduct),
   pests: values.pests,

@@ -13,7 +13,7 @@ import { hasUnknownGroup } from '../spray/rotation';
  *   strictest values that a later catalog gave while the interval was running.
  *
  * @typedef {object} RecordedProduct
- * @property {string} productId
+ * @property {string | null} productId Null for a product that the catalog lacks.
  * @property {string} name
  * @property {string | null} epaNumber
  * @property {string[]} ingredients
@@ -91,5 +91,20 @@ export const copyProduct = (catalog, productId, cropId) => {
     rei: getRei(product),
   };
 };
+
+/** Returns a product that the catalog lacks, for the grower to fill in. */
+export const createUnlistedProduct = () => ({
+  productId: null,
+  name: '',
+  epaNumber: null,
+  ingredients: [],
+  groups: [],
+  hasUnknownGroup: true,
+  kinds: [],
+  maxApplicationCount: null,
+  rate: '',
+  phi: getPhi({}),
+  rei: getRei({}),
+});
 
 export const copyPest = ({ id, name, kind }) => ({ id, name, kind });

@@ -1,5 +1,6 @@
 import { memoizeWeakly } from '../../utils/memoize';
 import { getIntervalHours, isIntervalCertain } from '../intervals';
+import { sortBy } from '../sorting';
 import { getHarvestWait, getReentryWait } from '../spray/waits';
 import { INTERVAL_TYPES } from './records';
 
@@ -108,3 +109,21 @@ export const getBlockStatus = (records, now) => {
     ),
   };
 };
+
+const getUrgency = ({ entry, harvest }) =>
+  [harvest, entry].filter(({ state }) => state !== 'clear').length;
+
+/**
+ * Returns `{ block, lastRecord, status }` for each block: first those that are
+ * closed to entry, then those closed to harvest. Records are latest first.
+ */
+export const getBlockSummaries = (blocks, recordsByBlock, now) =>
+  sortBy(
+    blocks.map(block => {
+      const records = recordsByBlock.get(block.id) ?? [];
+      const status = getBlockStatus(records, now);
+      return { block, lastRecord: records[0], status };
+    }),
+    summary => getUrgency(summary.status),
+    'descending',
+  );

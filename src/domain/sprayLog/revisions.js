@@ -90,7 +90,8 @@ export const reviseRecords = ({ blocks, records }, catalog, now) => {
 export const keepRevisions = (record, otherVersion) =>
   mapIntervals(record, (product, type) => {
     const revision = otherVersion.products.find(
-      other => other.productId === product.productId,
+      other =>
+        other.productId === product.productId && other.name === product.name,
     )?.[type].revision;
     return revision ? addRevision(product[type], revision) : product[type];
   });

@@ -1,2 +1,3 @@
 export * from './selectors';
 export { blockDeleted, logEntriesSaved, recordDeleted } from './slice';
+export * from './thunks';

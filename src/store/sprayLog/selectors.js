@@ -34,7 +34,7 @@ export const selectRecords = createSelector(
 export const selectRecord = (state, recordId) =>
   state.sprayLog.records.find(record => record.id === recordId);
 
-const selectRecordsByBlock = createSelector([selectRecords], records =>
+export const selectRecordsByBlock = createSelector([selectRecords], records =>
   groupBy(records, record => record.blockId),
 );
 

@@ -1,0 +1,27 @@
+import { useEffect, useState } from 'react';
+import { useIsForeground } from './useIsForeground';
+
+const MILLISECONDS_PER_MINUTE = 60_000;
+
+/** Returns the current time, renewed on each minute and on a return to the app. */
+export const useNow = () => {
+  const isForeground = useIsForeground();
+  const [now, setNow] = useState(Date.now);
+
+  useEffect(() => {
+    if (!isForeground) {
+      return;
+    }
+    let timer;
+    const updateNow = () => {
+      const time = Date.now();
+      setNow(time);
+      const delay = MILLISECONDS_PER_MINUTE - (time % MILLISECONDS_PER_MINUTE);
+      timer = setTimeout(updateNow, delay);
+    };
+    updateNow();
+    return () => clearTimeout(timer);
+  }, [isForeground]);
+
+  return now;
+};

@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+import { RECORD_RULES } from '../../../domain/sprayLog/recordForm';
+import { validateInput } from '../../../domain/validation/formInput';
+
+/** Returns react-hook-form rules for the input named in `RECORD_RULES`. */
+export const useInputRules = ruleName => {
+  const { t } = useTranslation('editor');
+  return {
+    validate: input => {
+      const error = validateInput(RECORD_RULES[ruleName], input);
+      return error ? t(`validation.${error.code}`, error) : true;
+    },
+  };
+};
