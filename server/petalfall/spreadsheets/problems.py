@@ -37,6 +37,7 @@ ROW_MESSAGES = {
     "invalid_choice": '"{value}" is not one of: {choices}.',
     "invalid_group": '"{value}" is not a FRAC or IRAC group code.',
     "invalid_rating": '"{value}" is not a rating on the scale of this file.',
+    "invalid_pair": '"{value}" is not two values in the form {example}.',
     "invalid_pest_name": 'The pest name "{value}" must have 2 to 80 characters.',
     "columns_disagree": 'Two columns for {field} disagree: "{value}" and "{otherValue}".',
     "missing_crop": "The row names no crop.",
@@ -63,7 +64,7 @@ NOTICE_MESSAGES = {
     "lowest_rating": "The columns {headers} all rate one pest. The lowest rating is taken.",
     "converted_ratings": "Ratings are converted to 0-4, never upward: {mapping}.",
     "other_sheets": 'Only the sheet "{sheet}" is read. The others are: {sheets}.',
-    "text_row": '"{value}" is taken for a heading or a footnote and is not imported.',
+    "text_row": '"{value}" is taken for a heading, a total or a footnote and is not imported.',
     "name_list": '"{value}" is taken for one name. If it lists several, give each its own row.',
     "mixture_values": 'The rating or EIQ of the mixture "{value}" is not stored, because the '
     "catalog rates its ingredients separately.",

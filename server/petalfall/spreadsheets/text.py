@@ -12,6 +12,7 @@ FOOTNOTE_MARKS = f"*†‡§{SUPERSCRIPTS}"
 INVISIBLE_CHARACTERS = re.compile(
     "[\x00-\x08\x0e-\x1b\x7f\xad\u200b-\u200f\u202a-\u202e\u2060\ud800-\udfff\ufeff\ufffe\uffff]"
 )
+FULL_WIDTH_TABLE = {code + 0xFEE0: code for code in range(0x21, 0x7F)}
 DASHES = re.compile("[\u2010-\u2015\u2212]")
 NAME_MARKS = re.compile(f"[®™{FOOTNOTE_MARKS}]")
 # A space between digits is significant: "1 1/2" is not "11/2".
@@ -20,8 +21,9 @@ MIXTURE_SEPARATORS = re.compile(r"[+&/,;]|\b(?:and|plus)\b", re.IGNORECASE)
 
 
 def clean_text(text: str) -> str:
-    """Return `text` in NFC, with single spaces and no invisible characters."""
-    return " ".join(unicodedata.normalize("NFC", INVISIBLE_CHARACTERS.sub("", text)).split())
+    """Return `text` in NFC, with single spaces and no invisible or full-width characters."""
+    visible_text = INVISIBLE_CHARACTERS.sub("", text).translate(FULL_WIDTH_TABLE)
+    return " ".join(unicodedata.normalize("NFC", visible_text).split())
 
 
 def normalize_dashes(text: str) -> str:

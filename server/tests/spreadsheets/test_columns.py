@@ -31,7 +31,7 @@ def get_fields(content, **options):
         ("Rainfast rating", None),
         ("Use Restrictions", None),
         ("Crop stage", None),
-        ("REI/PHI", None),
+        ("REI and PHI remarks", None),
         ("Type", None),
     ],
 )
@@ -87,6 +87,18 @@ def test_lets_only_the_editor_choose_between_the_phi_columns_of_two_crops():
 def test_takes_the_lowest_rating_of_the_life_stages():
     content = "Product,AI,Efficacy on nymphs,Efficacy on adults\nAlpha,alphathrin,Excellent,Fair\n"
     assert import_file(content, **CHOICES).get_ratings() == {("Leafhopper", "alphathrin"): 1}
+
+
+@pytest.mark.parametrize(
+    "content",
+    [
+        "Insecticide (active ingredient),PHI\nAlpha 2E (alphathrin),7\n",
+        "Active ingredient (example trade name),PHI\nalphathrin (Alpha 2E),7\n",
+    ],
+)
+def test_reads_a_product_and_its_ingredient_from_one_column(content):
+    (ingredient,) = import_file(content, **CHOICES).get_ingredients("Alpha 2E")
+    assert ingredient["name"] == "alphathrin"
 
 
 def test_recognizes_the_wide_shape():

@@ -44,6 +44,7 @@ FORMS = {
     "title rows": write_csv([["Product rates, by crop"], ["Crop", "Peach"], [], *ROWS]),
     "empty rows": write_csv([HEADER, [], BODY[0], [""] * 9, *BODY[1:]]),
     "footnotes": write_csv([*ROWS, [], ["* See the label."], ["Source:", "County office"]]),
+    "total row": write_csv([*ROWS, ["Total", "", "", "", "", 15.5, "", 7, 36]]),
     "repeated header": write_csv([HEADER, BODY[0], HEADER, *BODY[1:]]),
     "empty first column": write_csv([["", *row] for row in ROWS]),
     "reversed columns": write_csv([row[::-1] for row in ROWS]),
@@ -85,6 +86,10 @@ def test_reads_another_form_like_the_plain_table(form):
 def test_numbers_rows_as_a_spreadsheet_program_does():
     content = 'Title\n\nProduct,Rate\n"Two\nlines",1 lb\nBeta,3-Jun\n'
     assert [item.row for item in import_file(content, **CHOICES).errors] == [5]
+
+
+def test_takes_the_unit_from_the_row_below_the_header():
+    assert import_file("Product,REI\n,days\nAlpha,2\n", **CHOICES).products[0]["reiHours"] == 48
 
 
 def test_reads_pest_names_below_a_merged_header():

@@ -75,8 +75,7 @@ class PestMatcher:
         if len(strip_footnote_marks(name)) not in PEST_NAME_LENGTHS:
             raise RowError("invalid_pest_name", "pest", value=name)
         stated_kinds = self._stated_kinds.get(get_name_key(name), set())
-        kind: PestKind | None = entry.values.get("kind")
-        kind = kind or (min(stated_kinds) if stated_kinds else self._default_kind)
+        kind = entry.values.get("kind") or min(stated_kinds, default=self._default_kind)
         if kind is None:
             raise RowError("missing_kind", "kind", value=name)
         blank_fields = dict.fromkeys(["scientificName", "taxonKey", "thumbKey"])
@@ -95,7 +94,8 @@ class PestMatcher:
         if pest := self._context.find_by_id("pest", entry, self._get_pest_index(crop["id"])):
             if pest["cropId"] != crop["id"]:
                 raise RowError("id_mismatch", "pestId", name=pest["name"])
-            return [PestMatch(pest, entry.values.get("kind", pest["kind"]), rating, True)]
+            kind: PestKind = entry.values.get("kind") or pest["kind"]
+            return [PestMatch(pest, kind, rating, True)]
         if not pest_ratings and "pest" in entry.values:
             names = self._split_names(crop, entry.values["pest"])
             pest_ratings = [PestRating(name, rating, True) for name in names]

@@ -12,7 +12,7 @@ from petalfall.spreadsheets.text import normalize_dashes, strip_footnote_marks
 
 T = TypeVar("T")
 
-# `point`: comma-delimited CSV or XLSX. `comma`: another delimiter, with decimal commas seen.
+# `point`: comma-delimited CSV or XLSX. `comma`: another delimiter, with only decimal commas seen.
 DecimalStyle = Literal["point", "comma", "unknown"]
 
 MAX_NUMBER = 20_000
@@ -29,6 +29,7 @@ DATE = re.compile(
 ERROR_VALUE = re.compile(r"#(REF!|N/A|VALUE!|NAME\?|DIV/0!|NUM!|NULL!|SPILL!|#+)")
 DECIMAL_NUMBER = re.compile(r"([0-9]+([.,][0-9]*)?|[.,][0-9]+)([eE][-+]?[0-9]{1,3})?")
 DECIMAL_COMMA = re.compile(r"(?<![\d,.])(\d+,\d\d?|0,\d+)(?![\d,])")
+DECIMAL_POINT = re.compile(r"\d\.\d\d?(?![\d.])")
 COMMA_IN_NUMBER = re.compile(r"(?<=\d),(?=\d)")
 THOUSANDS = re.compile(r"(?<![\d.,])[1-9]\d{0,2}([.,])\d{3}(?!\d)")
 
@@ -89,7 +90,7 @@ def refuse_date(text: str) -> None:
 def parse_choice(text: str, synonyms: Mapping[str, T], choices: str) -> T | None:
     if is_unknown(text):
         return None
-    value = synonyms.get(strip_footnote_marks(text).casefold())
+    value = synonyms.get(strip_footnote_marks(text).rstrip(".").casefold())
     if value is None:
         raise RowError("invalid_choice", value=text, choices=choices)
     return value

@@ -2,10 +2,11 @@
 
 import re
 from collections import defaultdict
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from petalfall.spreadsheets.parsing.cells import KINDS
 from petalfall.spreadsheets.parsing.headers import get_header_words, match_header
+from petalfall.spreadsheets.parsing.pairs import PAIRED_FIELDS
 from petalfall.spreadsheets.parsing.ratings import UNRATED_TEXTS, is_rating, normalize_rating
 from petalfall.spreadsheets.parsing.table import Table
 from petalfall.spreadsheets.problems import ColumnLabel, create_problem, format_list
@@ -41,6 +42,8 @@ class Column:
     values: list[str]
     field: ColumnField | None = None
     qualifier: str = ""
+    # Which value of each cell is meant, if the cells hold two.
+    part_index: int | None = None
 
     @property
     def label(self) -> ColumnLabel:
@@ -62,6 +65,17 @@ def group_columns(columns: list[Column]) -> dict[ColumnField, list[Column]]:
         if column.field:
             columns_by_field[column.field].append(column)
     return dict(columns_by_field)
+
+
+def expand_pairs(columns: list[Column]) -> list[Column]:
+    """Replace each column that holds two fields with one column for each."""
+    expanded_columns = []
+    for column in columns:
+        expanded_columns += [
+            replace(column, field=field, part_index=index)
+            for index, field in enumerate(PAIRED_FIELDS.get(column.field, ()))
+        ] or [column]
+    return expanded_columns
 
 
 def create_columns(table: Table) -> list[Column]:

@@ -7,10 +7,11 @@ from typing import Any, NamedTuple
 
 from petalfall.limits import MAX_TEXT_LENGTH
 from petalfall.spreadsheets.parsing import cells
-from petalfall.spreadsheets.parsing.columns import Column
+from petalfall.spreadsheets.parsing.columns import Column, expand_pairs
 from petalfall.spreadsheets.parsing.headers import find_header_scheme
-from petalfall.spreadsheets.parsing.intervals import Interval, IntervalParser
+from petalfall.spreadsheets.parsing.intervals import Interval, IntervalParser, find_units
 from petalfall.spreadsheets.parsing.layout import Layout
+from petalfall.spreadsheets.parsing.pairs import split_pair
 from petalfall.spreadsheets.parsing.ratings import INEFFECTIVE_TEXTS, normalize_rating
 from petalfall.spreadsheets.problems import RowError, create_problem
 from petalfall.spreadsheets.reading.grid import GridRow
@@ -42,6 +43,8 @@ class Entry:
 
 def create_cell_parser(column: Column, layout: Layout) -> CellParser:
     header, style = column.header, layout.decimal_style
+    # In "REI/PHI (hours/days)", each interval has its usual unit.
+    unit_header = "" if column.part_index is not None and len(find_units(header)) > 1 else header
     toxicities = "low, moderate, high"
     parsers: dict[ColumnField | None, CellParser] = {
         "kind": lambda text: cells.parse_choice(text, cells.KINDS, "insect, disease"),
@@ -57,8 +60,8 @@ def create_cell_parser(column: Column, layout: Layout) -> CellParser:
         "maxApplicationCount": lambda text: cells.parse_count(text, style),
         "rateText": lambda text: cells.parse_amount(text, header, style),
         "maxSeasonAmount": lambda text: cells.parse_amount(text, header, style),
-        "phi": IntervalParser(header, "days", style, layout.footnotes),
-        "rei": IntervalParser(header, "hours", style, layout.footnotes),
+        "phi": IntervalParser(unit_header, "days", style, layout.footnotes),
+        "rei": IntervalParser(unit_header, "hours", style, layout.footnotes),
     }
     is_id = (column.field or "").endswith("Id")
     parse_value = parsers.get(column.field) or (
@@ -72,6 +75,8 @@ def create_cell_parser(column: Column, layout: Layout) -> CellParser:
             raise RowError("too_long", limit=MAX_TEXT_LENGTH)
         if cells.ERROR_VALUE.fullmatch(text):
             raise RowError("error_value", value=text)
+        if column.field and column.part_index is not None and not cells.is_unknown(text):
+            text = split_pair(text, column.field)[column.part_index]
         return parse_value(text)
 
     return parse_cell
@@ -105,7 +110,7 @@ class EntryParser:
         self._layout = layout
         self._parsers = [
             (column, column.field, create_cell_parser(column, layout))
-            for column in layout.columns
+            for column in expand_pairs(layout.columns)
             if column.field
         ]
         self.problems: list[Problem] = []
@@ -126,9 +131,10 @@ class EntryParser:
                 else:
                     add_value(entry.values, field, value)
             except RowError as error:
-                self.problems.append(
-                    create_problem(error.code, row.number, column.label, **error.values)
-                )
+                problem = create_problem(error.code, row.number, column.label, **error.values)
+                # Both parts of a paired column may fail for one cause.
+                if problem not in self.problems[problem_count:]:
+                    self.problems.append(problem)
         combine_companion_cells(entry.values)
         return entry if len(self.problems) == problem_count else None
 

@@ -15,6 +15,10 @@ PHI = (
     r"|days? (to|before|until) harvest|with?holding( period)?"
 )
 REI = r"rei|r e i|(re ?entry|restricted entry)( interval| period| time)?"
+PRODUCT = r"(trade|brand|commercial|product) ?names?|products?|brand|producto"
+INGREDIENT = (
+    r"(active )?ingredients?|actives?|a ?i|ingrediente activo|(common|chemical|generic) names?"
+)
 NOTE = r"notes?|comments?|remarks?|restrictions?|text"
 SEASON = r"season|seasonal|year|yr|annual"
 LIMIT = r"max|maximum|limit|total"
@@ -29,6 +33,8 @@ HEADER_PATTERNS: list[tuple[ColumnField | None, str]] = [
     ("pestId", r"^pest id$"),
     ("productId", r"^product id$"),
     ("ingredientId", r"^(active )?ingredient id$"),
+    ("phiAndRei", rf"^({PHI}) ((and|{DAY_UNITS}) )*({REI})( ({DAY_UNITS}|{HOUR_UNITS}))*$"),
+    ("reiAndPhi", rf"^({REI}) ((and|{HOUR_UNITS}) )*({PHI})( ({DAY_UNITS}|{HOUR_UNITS}))*$"),
     (None, rf"({PHI})\b.*\b({REI})|({REI})\b.*\b({PHI})"),
     (None, r"costs?|prices?|id|class|family|stage|timing|scientific|latin|manufacturer|company"),
     ("phiNote", rf"({PHI}) ({NOTE})"),
@@ -56,9 +62,8 @@ HEADER_PATTERNS: list[tuple[ColumnField | None, str]] = [
         "rateText",
         r"((application|app|label|use|product) )?(rates?( text)?|amount|dose|dosage|dosis)",
     ),
-    ("product", r"(trade|brand|commercial|product) ?names?|products?|brand|producto"),
-    ("ingredient", r"(active )?ingredients?|actives?|a ?i|ingrediente activo"),
-    ("ingredient", r"(common|chemical|generic) names?"),
+    ("product", PRODUCT),
+    ("ingredient", INGREDIENT),
     ("crop", r"^(crops?|commodity|fruit|host|cultivo)( name| crop)?$"),
     ("pest", r"((pests?|diseases?|insects?|targets?|plaga|enfermedad)( or)? ?)+( controlled)?"),
 ]
@@ -66,6 +71,7 @@ COMPILED_PATTERNS = [(field, re.compile(rf"\b(?:{text})\b")) for field, text in 
 # These name a product only where no column says so more plainly.
 GENERIC_PRODUCT = re.compile(
     r"^name$|\b(materials?|pesticides?|fungicides?|insecticides?|miticides?|chemicals?|treatment)\b"
+    r"|^management options?$"
 )
 FILLER_WORDS = re.compile(
     rf"\b(\d+|s|a|ac|acre|per|in|of|on|for|to|vs|against|the|and|names?|codes?|groups?|no|number"
@@ -87,8 +93,23 @@ def get_header_words(header: str) -> str:
     return " ".join(re.findall(r"[^\W_]+", text.casefold()))
 
 
+def match_name_pair(header: str) -> HeaderMatch | None:
+    """Recognize "Trade name (ingredient)" and "Active ingredient (example product)"."""
+    outer_words, _, inner_words = map(get_header_words, header.partition("("))
+    pairs: dict[ColumnField, tuple[str, str]] = {
+        "productAndIngredient": (f"{PRODUCT}|{GENERIC_PRODUCT.pattern}", INGREDIENT),
+        "ingredientAndProduct": (INGREDIENT, PRODUCT),
+    }
+    for field, (outer, inner) in pairs.items():
+        if re.fullmatch(outer, outer_words) and re.search(rf"\b({inner})\b", inner_words):
+            return HeaderMatch(field, "")
+    return None
+
+
 @lru_cache(maxsize=4096)
 def match_short_header(header: str) -> HeaderMatch | None:
+    if "(" in header and (pair_match := match_name_pair(header)):
+        return pair_match
     words = get_header_words(header)
     for field, pattern in COMPILED_PATTERNS:
         if pattern.search(words):

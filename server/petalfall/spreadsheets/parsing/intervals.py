@@ -90,7 +90,7 @@ class IntervalParser:
 
         number = match["number"]
         # Beside decimal points, "7,14" more likely lists two intervals.
-        if self._style == "point" and "," in number and not number.startswith("0,"):
+        if self._style != "comma" and "," in number and not number.startswith("0,"):
             raise RowError("ambiguous_number", value=text)
         unit = find_units(match["unit"])[0] if match["unit"] else self._get_header_unit(text)
         amount = convert_duration(parse_number(number, self._style) or 0, unit, self._stored_unit)

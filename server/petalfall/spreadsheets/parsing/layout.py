@@ -6,9 +6,10 @@ from typing import get_args
 from openpyxl.utils import get_column_letter
 
 from petalfall.bundles.schemas import PestKind
-from petalfall.spreadsheets.parsing.cells import DECIMAL_COMMA, DecimalStyle
+from petalfall.spreadsheets.parsing.cells import DECIMAL_COMMA, DECIMAL_POINT, DecimalStyle
 from petalfall.spreadsheets.parsing.columns import (
     Column,
+    expand_pairs,
     format_headers,
     group_columns,
     map_columns,
@@ -38,7 +39,7 @@ class Layout:
         self.options = options
         self.table = find_table(grid, options.header_row)
         self.columns, self._column_problems = map_columns(self.table, options.columns)
-        self.columns_by_field = group_columns(self.columns)
+        self.columns_by_field = group_columns(expand_pairs(self.columns))
         self.is_wide = "pestRating" in self.columns_by_field
         self.row_count = len(self.table.data_rows) + sum(
             problem.severity == "row" for problem in self.table.problems
@@ -69,7 +70,8 @@ class Layout:
             return "point"
         cells = self._list_cells(self.get_columns("rateText", "fieldEIQ", "maxSeasonAmount"))
         cells += self._list_cells(self.get_columns("phi", "rei")) * (self.grid.delimiter == ";")
-        return "comma" if any(map(DECIMAL_COMMA.search, cells)) else "unknown"
+        has_commas = any(map(DECIMAL_COMMA.search, cells))
+        return "comma" if has_commas and not any(map(DECIMAL_POINT.search, cells)) else "unknown"
 
     def _suggest_kind(self) -> PestKind | None:
         columns = self.get_columns("pest", "group", "product")

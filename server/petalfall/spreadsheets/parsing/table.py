@@ -5,7 +5,7 @@ from collections import Counter
 from dataclasses import dataclass, field
 from itertools import zip_longest
 
-from petalfall.spreadsheets.parsing.headers import is_header, match_header, score_header
+from petalfall.spreadsheets.parsing.headers import RATE_UNITS, is_header, match_header, score_header
 from petalfall.spreadsheets.parsing.ratings import is_rating
 from petalfall.spreadsheets.problems import create_problem
 from petalfall.spreadsheets.reading.grid import (
@@ -19,7 +19,10 @@ from petalfall.spreadsheets.schemas import Problem
 from petalfall.spreadsheets.text import FOOTNOTE_MARKS
 
 FOOTNOTE_START = re.compile(rf"[#{FOOTNOTE_MARKS}]|(notes?|sources?|key|legend) ?:", re.IGNORECASE)
-UNIT_LABEL = re.compile(r"\(.*\)|(per|/) ?\w.*", re.IGNORECASE)
+SUMMARY_LABEL = re.compile(r"((grand |sub-?)?totals?|sum|average|mean)\b:?", re.IGNORECASE)
+UNIT_LABEL = re.compile(
+    rf"\(.*\)|\[.*\]|(per |/).*|(in )?(hrs?|hours?|days?|weeks?|{RATE_UNITS})(/.*)?", re.IGNORECASE
+)
 
 
 @dataclass
@@ -39,7 +42,8 @@ class Table:
         return {
             number: text
             for number, text in self.text_rows.items()
-            if number < last_number and not FOOTNOTE_START.match(text)
+            if number < last_number
+            and not (FOOTNOTE_START.match(text) or SUMMARY_LABEL.match(text))
         }
 
 
@@ -110,7 +114,11 @@ def is_other_header(row: GridRow) -> bool:
 
 def is_text_row(row: GridRow) -> bool:
     cells = get_distinct_cells(row)
-    return len(cells) == 1 or (len(cells) == 2 and bool(FOOTNOTE_START.match(row.cells[0])))
+    return (
+        len(cells) == 1
+        or bool(SUMMARY_LABEL.fullmatch(cells[0]))
+        or (len(cells) == 2 and bool(FOOTNOTE_START.match(row.cells[0])))
+    )
 
 
 def separate_shifted_rows(table: Table) -> None:
