@@ -5,25 +5,28 @@ import { RADII } from '../theme';
 import MediaImage from './MediaImage';
 import OptionSheet from './OptionSheet';
 
-/** The pest dropdown's list: the pests of one crop and kind. Other props go to `OptionSheet`. */
+/** The pests of one crop, and of `kind` if given. Other props go to `OptionSheet`. */
 const PestSheet = ({ cropId, kind, ...props }) => {
   const { t } = useTranslation();
   const catalog = useCatalog();
-  const options = catalog.getPestsOfKind(cropId, kind).map(pest => ({
+  const pests = kind
+    ? catalog.getPestsOfKind(cropId, kind)
+    : catalog.getCropPests(cropId);
+  const options = pests.map(pest => ({
     value: pest.id,
     label: pest.name,
     detail: pest.scientificName,
     leading: (
       <MediaImage
         mediaKey={catalog.getPestThumbnailKey(pest)}
-        kind={kind}
+        kind={pest.kind}
         style={styles.thumbnail}
       />
     ),
   }));
   return (
     <OptionSheet
-      title={t(`kinds.${kind}`)}
+      title={kind && t(`kinds.${kind}`)}
       subtitle={catalog.getCrop(cropId).name}
       options={options}
       {...props}

@@ -1,7 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import CropPickerScreen from '../screens/reader/crops/CropPickerScreen';
+import SprayFinderScreen from '../screens/reader/finder/SprayFinderScreen';
 import MainScreen from '../screens/reader/main/MainScreen';
 import PestDetailScreen from '../screens/reader/pest/PestDetailScreen';
+import IngredientListingsScreen from '../screens/reader/search/IngredientListingsScreen';
+import ProductListingsScreen from '../screens/reader/search/ProductListingsScreen';
+import SearchScreen from '../screens/reader/search/SearchScreen';
 import AboutScreen from '../screens/reader/settings/AboutScreen';
 import GlossaryScreen from '../screens/reader/settings/GlossaryScreen';
 import SettingsScreen from '../screens/reader/settings/SettingsScreen';
@@ -32,6 +36,13 @@ const ReaderNavigator = () => (
         component={IngredientProductsScreen}
       />
       <Stack.Screen name="TradeNames" component={TradeNamesScreen} />
+      <Stack.Screen name="SprayFinder" component={SprayFinderScreen} />
+      <Stack.Screen name="Search" component={SearchScreen} />
+      <Stack.Screen name="ProductListings" component={ProductListingsScreen} />
+      <Stack.Screen
+        name="IngredientListings"
+        component={IngredientListingsScreen}
+      />
     </Stack.Group>
     <Stack.Screen name="SprayLog" component={SprayLogScreen} />
     <Stack.Screen name="SprayBlock" component={SprayBlockScreen} />

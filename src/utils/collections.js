@@ -23,3 +23,9 @@ export const groupBy = (items, getKey) => {
 };
 
 export const uniqueBy = (items, getKey) => [...indexBy(items, getKey).values()];
+
+/** Returns `items` without `item` if it is there, or else with it at the end. */
+export const toggleItem = (items, item) =>
+  items.includes(item)
+    ? items.filter(other => other !== item)
+    : [...items, item];

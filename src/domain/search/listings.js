@@ -1,8 +1,6 @@
 import { groupBy, uniqueBy } from '../../utils/collections';
-import { foldText, sortBy, sortByEditorOrder, sortByName } from '../sorting';
-
-/** Returns the key shared by one product's rows, however its name is spaced. */
-export const getProductNameKey = name => foldText(name).replace(/\s+/g, '');
+import { sortBy, sortByEditorOrder, sortByName } from '../sorting';
+import { getNameKey } from '../sprayLog/records';
 
 /** Returns the crops of `cropIds` in the editor's order, `currentCropId` first. */
 export const sortCrops = (catalog, cropIds, currentCropId) =>
@@ -43,9 +41,9 @@ export const getListedGroups = (catalog, ingredient, pests) =>
  * `productName`, those of `currentCropId` first.
  */
 export const getProductListings = (catalog, productName, currentCropId) => {
-  const nameKey = getProductNameKey(productName);
+  const nameKey = getNameKey(productName);
   const products = catalog.bundle.tradeProducts.filter(
-    product => getProductNameKey(product.name) === nameKey,
+    product => getNameKey(product.name) === nameKey,
   );
   const cropIds = products.flatMap(item => getProductCropIds(catalog, item));
   return sortCrops(catalog, cropIds, currentCropId).flatMap(crop =>

@@ -1,11 +1,11 @@
 import MiniSearch from 'minisearch';
 import { memoize } from '../../utils/memoize';
 import { foldText } from '../sorting';
+import { getNameKey } from '../sprayLog/records';
 import {
   getIngredientPests,
   getListedGroups,
   getProductCropIds,
-  getProductNameKey,
 } from './listings';
 import { getPestTexts } from './pestText';
 import { getCompounds, getStem, splitWords } from './words';
@@ -76,7 +76,7 @@ const addGroupMember = (entries, group, member) => {
 };
 
 const addProductRow = (entries, product, cropIds) => {
-  const id = `product:${getProductNameKey(product.name)}`;
+  const id = `product:${getNameKey(product.name)}`;
   const entry = entries.get(id);
   entries.set(id, {
     id,

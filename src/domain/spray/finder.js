@@ -4,7 +4,6 @@ import { findReasons } from './reasons';
 
 /** The harvest defaults to today, the only value that is safe for everyone. */
 export const DEFAULT_CRITERIA = Object.freeze({
-  pestIds: [],
   daysUntilHarvest: 0,
   hoursUntilReentry: null,
   isOrganicOnly: false,

@@ -7,7 +7,6 @@ import {
 
 /**
  * @typedef {object} Criteria
- * @property {string[]} pestIds Pests of one crop.
  * @property {number} daysUntilHarvest Zero means today.
  * @property {number | null} hoursUntilReentry Null means no limit.
  * @property {boolean} isOrganicOnly

@@ -30,3 +30,15 @@ export const getReentryWait = products => getLongestWait(products.map(getRei));
 /** Returns the wait before harvest: the longest PHI or REI of `products`. */
 export const getHarvestWait = products =>
   getLongestWait([...products.map(getPhi), ...products.map(getRei)]);
+
+/**
+ * Returns the interval to show as one product's wait before harvest: its PHI,
+ * with the REI's number in place of a shorter one. An unknown PHI stays unknown.
+ */
+export const getHarvestInterval = product => {
+  const phi = getPhi(product);
+  return phi.amount !== null &&
+    getHarvestWait([product]).hours > getIntervalHours(phi)
+    ? { ...getRei(product), note: phi.note }
+    : phi;
+};

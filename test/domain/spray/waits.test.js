@@ -1,4 +1,5 @@
 import {
+  getHarvestInterval,
   getHarvestWait,
   getReentryWait,
 } from '../../../src/domain/spray/waits';
@@ -61,5 +62,16 @@ describe('getReentryWait', () => {
       hours: 12,
       isCertain: false,
     });
+  });
+});
+
+describe('getHarvestInterval', () => {
+  test.each([
+    [{ phiDays: 1, reiHours: 24 }, [1, 'days', null]],
+    [{ phiDays: 0, reiHours: 12 }, [12, 'hours', null]],
+    [{ phiDays: 0, reiHours: 4, phiNote: 'Note' }, [4, 'hours', 'Note']],
+    [{ phiDays: null, reiHours: 24 }, [null, 'days', null]],
+  ])('%j gives %j', (product, [amount, unit, note]) => {
+    expect(getHarvestInterval(product)).toEqual({ amount, unit, note });
   });
 });
