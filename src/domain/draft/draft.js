@@ -2,7 +2,7 @@ import isDeepEqual from 'fast-deep-equal';
 import { groupBy } from '../../utils/collections';
 import { memoizeWeakly } from '../../utils/memoize';
 import { EMPTY_BUNDLE } from '../bundleTables';
-import { findRow } from '../diff/edits';
+import { applyEdits, findRow } from '../diff/edits';
 import {
   applyChanges,
   areRowsEqual,
@@ -18,7 +18,7 @@ import { getRenumberingEdits } from './gallery';
  * @property {?string} baseId The bundle that the changes apply to.
  * @property {Object<string, import('../diff/rowChanges').RowChange[]>} changesByTable
  * @property {import('./merge').Conflict[]} conflicts
- * @property {object} context The rows around the changes; see `collectContext`.
+ * @property {object} context The unchanged rows around the changes; see `collectContext`.
  * @property {object[]} imports The imports that can be undone, oldest first.
  * @property {string} releaseNotes
  * @property {?object} submission The last publish request; see `submission.js`.
@@ -41,6 +41,10 @@ export const getBundleId = bundle =>
 
 export const getDraftChanges = draft =>
   Object.values(draft.changesByTable).flat();
+
+/** Returns a partial bundle of the changed rows and the rows around them. */
+export const getDraftContext = draft =>
+  applyChanges(draft.context, getDraftChanges(draft));
 
 export const hasUnpublishedWork = draft =>
   getDraftChanges(draft).length > 0 || draft.conflicts.length > 0;
@@ -108,6 +112,9 @@ export const replaceChanges = (
     conflicts: [...draft.conflicts, ...newConflicts].filter(conflict =>
       isConflictOpen(conflict, bundle),
     ),
-    context: collectContext(bundle, renumberedChanges),
+    context: applyEdits(
+      collectContext(bundle, renumberedChanges),
+      renumberedChanges.map(({ table, key }) => ({ table, key, row: null })),
+    ),
   };
 };

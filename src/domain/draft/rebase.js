@@ -1,5 +1,10 @@
 import { applyChanges } from '../diff/rowChanges';
-import { getBundleId, getDraftChanges, replaceChanges } from './draft';
+import {
+  getBundleId,
+  getDraftChanges,
+  getDraftContext,
+  replaceChanges,
+} from './draft';
 import { mergeChanges } from './merge';
 import { getChangesSinceSubmission, isSubmittedBundle } from './submission';
 import { pruneImports } from './undo';
@@ -40,7 +45,7 @@ export const rebaseDraft = (draft, published) => {
   const settled = settleSubmission(draft, published);
   const { changes, conflicts } = mergeChanges(
     settled.changes,
-    applyChanges(draft.context, settled.changes),
+    applyChanges(getDraftContext(draft), settled.changes),
     published,
   );
   return pruneImports(

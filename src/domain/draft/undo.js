@@ -1,6 +1,6 @@
 import { getRowId } from '../diff/edits';
 import { applyChanges } from '../diff/rowChanges';
-import { getDraftChanges, replaceChanges } from './draft';
+import { getDraftChanges, getDraftContext, replaceChanges } from './draft';
 import { mergeIntoDraft } from './editDraft';
 import {
   cancelRemovals,
@@ -88,6 +88,6 @@ export const undoImport = (draft, published) => {
     revertedDraft,
     published,
     [...priorChanges, ...dependentChanges],
-    applyChanges(draft.context, priorChanges),
+    applyChanges(getDraftContext(draft), priorChanges),
   );
 };

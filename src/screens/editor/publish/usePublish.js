@@ -71,8 +71,8 @@ export const usePublish = () => {
         publishedVersion,
         isRebased: !publishedVersion,
       });
-    } catch (error) {
-      setAttempt(isCanceled(error) ? null : { ...request, error });
+    } catch (failure) {
+      setAttempt(isCanceled(failure) ? null : { ...request, error: failure });
     } finally {
       setProgress(null);
     }
