@@ -79,7 +79,7 @@ class StandIn:
         if bundle is None:
             self.manifest = None
             return
-        bundle = {"publishedAt": time.strftime("%Y-%m-%dT%H:%M:%SZ", time.gmtime()), **bundle}
+        bundle.setdefault("publishedAt", time.strftime("%Y-%m-%dT%H:%M:%SZ", time.gmtime()))
         self.bundle_body = json.dumps(bundle, ensure_ascii=False, separators=(",", ":")).encode()
         self.manifest = {
             "version": bundle["version"],

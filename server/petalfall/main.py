@@ -12,6 +12,7 @@ from petalfall import health
 from petalfall.auth import router as auth
 from petalfall.auth.service import Authenticator
 from petalfall.bundles import router as bundles
+from petalfall.bundles.reader_routes import add_reader_routes
 from petalfall.config import Settings
 from petalfall.dependencies import Services
 from petalfall.drafts import router as drafts
@@ -25,13 +26,12 @@ API_VERSION = "1.0.0"
 
 # Routes are matched in order, so the busiest come first.
 ROUTERS = [
-    bundles.router,
     media.router,
     notifications.router,
     taxonomy.router,
     health.router,
     auth.router,
-    bundles.editor_router,
+    bundles.router,
     media.editor_router,
     drafts.router,
     spreadsheets.router,
@@ -64,6 +64,7 @@ def create_api() -> FastAPI:
         openapi_url=None,
     )
     register_error_handlers(app)
+    add_reader_routes(app)
     for router in ROUTERS:
         app.include_router(router)
     return app

@@ -37,7 +37,7 @@ def test_health_fails_without_the_database(client):
     [
         ("GET", "/absent", (404, "not_found")),
         ("POST", "/manifest", (405, "method_not_allowed")),
-        ("GET", "/bundle/latest", (422, "invalid_request")),
+        ("GET", "/taxonomy", (422, "invalid_request")),
     ],
 )
 def test_framework_errors_use_the_common_body(client, method, path, expected):

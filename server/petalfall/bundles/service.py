@@ -2,6 +2,7 @@
 
 import gzip
 from dataclasses import dataclass
+from functools import cached_property
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session, sessionmaker
@@ -19,8 +20,11 @@ class PublishedBundle:
 
     manifest: Manifest
     manifest_body: bytes
-    body: bytes
     compressed_body: bytes
+
+    @cached_property
+    def body(self) -> bytes:
+        return gzip.decompress(self.compressed_body)
 
 
 def decode_version(row: BundleVersion) -> PublishedBundle:
@@ -28,7 +32,6 @@ def decode_version(row: BundleVersion) -> PublishedBundle:
     return PublishedBundle(
         manifest=manifest,
         manifest_body=manifest.model_dump_json().encode(),
-        body=gzip.decompress(row.compressed_body),
         compressed_body=row.compressed_body,
     )
 

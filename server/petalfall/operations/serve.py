@@ -1,11 +1,14 @@
 """The production server: one uvicorn worker."""
 
+import gc
 import logging
 import resource
 import socket
+import sys
 from contextlib import suppress
 
 import uvicorn
+from fastapi import FastAPI
 
 from petalfall.config import Settings
 from petalfall.main import create_app
@@ -23,6 +26,14 @@ def raise_open_file_limit() -> None:
         resource.setrlimit(resource.RLIMIT_NOFILE, (max(soft_limit, ceiling), hard_limit))
 
 
+def shorten_interpreter_pauses() -> None:
+    """Keep readers' latency low while a worker thread validates a bundle."""
+    # A full garbage collection would otherwise scan every imported module, for about 100 ms.
+    gc.freeze()
+    # The event loop waits this long for the GIL after each system call. The default is 5 ms.
+    sys.setswitchinterval(0.0005)
+
+
 def open_listener(host: str, port: int) -> socket.socket:
     """Listen on `host` and `port`, and print the address, which port 0 leaves to the system."""
     is_ipv6 = ":" in host
@@ -35,19 +46,24 @@ def open_listener(host: str, port: int) -> socket.socket:
     return listener
 
 
-def run_server(settings: Settings, host: str, port: int) -> None:
-    logging.basicConfig(format="%(levelname)s: %(name)s: %(message)s")
-    raise_open_file_limit()
-    config = uvicorn.Config(
-        create_app(settings),
+def create_server_config(app: FastAPI, trusted_proxies: list[str]) -> uvicorn.Config:
+    return uvicorn.Config(
+        app,
         access_log=False,
         backlog=CONNECTION_BACKLOG,
-        forwarded_allow_ips=settings.trusted_proxies,
+        forwarded_allow_ips=trusted_proxies,
         server_header=False,
         timeout_graceful_shutdown=10,
         # Clients send nothing, and a compressor per socket costs more than it saves.
         ws_max_size=1024,
         ws_per_message_deflate=False,
     )
+
+
+def run_server(settings: Settings, host: str, port: int) -> None:
+    logging.basicConfig(format="%(levelname)s: %(name)s: %(message)s")
+    raise_open_file_limit()
+    config = create_server_config(create_app(settings), settings.trusted_proxies)
+    shorten_interpreter_pauses()
     with lock_storage(settings), open_listener(host, port) as listener:
         uvicorn.Server(config).run(sockets=[listener])

@@ -56,7 +56,7 @@ def test_bundle_is_immutable_only_with_its_checksum(client, manifest):
 
 
 @pytest.mark.usefixtures("manifest")
-@pytest.mark.parametrize("path", ["0", "2", "-1", "9" * 30, "1?checksum=abc"])
+@pytest.mark.parametrize("path", ["0", "2", "-1", "latest", "9" * 10, "9" * 30, "1?checksum=abc"])
 def test_unknown_version_is_an_uncached_404(client, path):
     response = client.get(f"/bundle/{path}")
     assert get_error(response) == (404, "version_not_found")

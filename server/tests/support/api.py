@@ -1,6 +1,9 @@
 """Requests and assertions that many tests share."""
 
+import hashlib
 import json
+
+from tests.support.media import decode_image
 
 
 def publish_bundle(client, bundle, media=None, **request_options):
@@ -29,3 +32,13 @@ def get_only_issue(response):
 def list_media_files(settings):
     """Return the stored and staged files."""
     return sorted(settings.media_directory.glob("*/*/*"))
+
+
+def get_verified_bundle(client):
+    """Return the latest bundle, after checking its checksum and that its images are served."""
+    manifest = client.get("/manifest").json()
+    response = client.get(f"/bundle/{manifest['version']}")
+    assert hashlib.sha256(response.content).hexdigest() == manifest["checksum"]
+    for image in response.json()["galleryImages"]:
+        decode_image(client.get(f"/media/{image['key']}?size=thumbnail")).load()
+    return response.json()

@@ -3,12 +3,14 @@
 import os
 import subprocess
 import sys
+import threading
 import time
 from contextlib import contextmanager
 from dataclasses import dataclass
 from pathlib import Path
 
 import httpx
+import psutil
 
 from petalfall.config import ENV_PREFIX
 from tests.support.settings import EDITOR_HEADERS
@@ -69,3 +71,23 @@ def wait_until(condition):
     while not condition():
         assert time.monotonic() < deadline, f"Timed out after {TIMEOUT_SECONDS} s"
         time.sleep(0.01)
+
+
+@contextmanager
+def track_memory_growth(process):
+    """Yield a function that returns the peak growth of `process`'s resident memory in bytes."""
+    read_memory = psutil.Process(process.pid).memory_info
+    samples = [read_memory().rss]
+    is_stopped = threading.Event()
+
+    def collect_samples():
+        while not is_stopped.wait(0.005):
+            samples.append(read_memory().rss)
+
+    sampler = threading.Thread(target=collect_samples)
+    sampler.start()
+    try:
+        yield lambda: max(samples) - samples[0]
+    finally:
+        is_stopped.set()
+        sampler.join()
