@@ -80,6 +80,10 @@ export const createFileSystem = ({ blobs, onChange }) => {
       );
     },
     readText: async filePath => getBlob(filePath).text(),
+    writeBase64: (filePath, base64) => {
+      const bytes = Uint8Array.from(atob(base64), text => text.charCodeAt(0));
+      return setBlob(filePath, new Blob([bytes]));
+    },
     writeText: (filePath, text) => setBlob(filePath, new Blob([text])),
 
     download: async ({ filePath, headers, body, onProgress, ...config }) => {

@@ -62,14 +62,18 @@ export const runTransfer = async (
   const controller = new AbortController();
   const abort = () => controller.abort();
   let timer = setTimeout(abort, stallTimeoutMs);
+  let isSettled = false;
   signal?.addEventListener('abort', abort);
   try {
     return await transfer({
       signal: controller.signal,
       onProgress: (...progress) => {
-        clearTimeout(timer);
-        timer = setTimeout(abort, stallTimeoutMs);
-        onProgress?.(...progress);
+        // Progress events are throttled, so one can follow the reply.
+        if (!isSettled) {
+          clearTimeout(timer);
+          timer = setTimeout(abort, stallTimeoutMs);
+          onProgress?.(...progress);
+        }
       },
     });
   } catch (cause) {
@@ -80,7 +84,22 @@ export const runTransfer = async (
       ? cause
       : new ApiError('network', { cause });
   } finally {
+    isSettled = true;
     clearTimeout(timer);
     signal?.removeEventListener('abort', abort);
   }
 };
+
+/** Sends an axios `request` whose body or reply can be megabytes, as a transfer. */
+export const sendLargeRequest = (apiClient, request, transferOptions) =>
+  runTransfer(
+    ({ signal, onProgress }) =>
+      apiClient.request({
+        ...request,
+        timeout: 0,
+        signal,
+        onUploadProgress: onProgress,
+        onDownloadProgress: onProgress,
+      }),
+    transferOptions,
+  );

@@ -1,19 +1,7 @@
-import { runTransfer } from './client';
+import { sendLargeRequest } from './client';
 import { requireField, requireList } from './replies';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
-
-// A draft that holds an import can be megabytes, so only a stall ends its transfer.
-const transferDraft = (apiClient, request) =>
-  runTransfer(({ signal, onProgress }) =>
-    apiClient.request({
-      ...request,
-      timeout: 0,
-      signal,
-      onUploadProgress: onProgress,
-      onDownloadProgress: onProgress,
-    }),
-  );
 
 /** @returns {Promise<Schemas['DraftSummary'][]>} */
 export const fetchServerDrafts = async ({ apiClient }, headers) =>
@@ -21,7 +9,7 @@ export const fetchServerDrafts = async ({ apiClient }, headers) =>
 
 /** @returns {Promise<Schemas['Draft']>} */
 export const fetchServerDraft = async ({ apiClient }, headers, id) => {
-  const reply = await transferDraft(apiClient, {
+  const reply = await sendLargeRequest(apiClient, {
     url: `/drafts/${id}`,
     headers,
   });
@@ -36,7 +24,7 @@ export const fetchServerDraft = async ({ apiClient }, headers, id) => {
  */
 export const putServerDraft = async ({ apiClient }, headers, id, update) =>
   requireField(
-    await transferDraft(apiClient, {
+    await sendLargeRequest(apiClient, {
       method: 'PUT',
       url: `/drafts/${id}`,
       headers,

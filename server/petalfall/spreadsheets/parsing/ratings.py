@@ -19,12 +19,13 @@ UNRATED_TEXTS = UNKNOWN_TEXTS | {"NR", "NL", "U", "UNKNOWN", "NOT RATED", "UNRAT
 INEFFECTIVE_TEXTS = frozenset(
     {"0", "-", "N", "NE", "NC", "NONE", "NO CONTROL", "NO ACTIVITY", "NOT EFFECTIVE", "INEFFECTIVE"}
 )
+# The catalog's steps are 0 not effective, 1 poor, 2 fair, 3 good and 4 excellent.
 WORD_RATINGS = {
     **dict.fromkeys(["E", "EX", "EXC", "EXCELLENT", "EXCELENTE", "HIGHLY EFFECTIVE"], 4),
-    **dict.fromkeys(["VG", "VERY GOOD", "MUY BUENA"], 3),
-    **dict.fromkeys(["G", "GOOD", "BUENA", "EFFECTIVE"], 2),
-    **dict.fromkeys(["F", "FAIR", "REGULAR", "MODERATE", "MODERATELY EFFECTIVE"], 1),
-    **dict.fromkeys(["P", "POOR", "MALA", "SLIGHT", "SLIGHTLY EFFECTIVE", *INEFFECTIVE_TEXTS], 0),
+    **dict.fromkeys(["VG", "VERY GOOD", "MUY BUENA", "G", "GOOD", "BUENA", "EFFECTIVE"], 3),
+    **dict.fromkeys(["F", "FAIR", "REGULAR", "MODERATE", "MODERATELY EFFECTIVE"], 2),
+    **dict.fromkeys(["P", "POOR", "DEFICIENTE", "SLIGHT", "SLIGHTLY EFFECTIVE"], 1),
+    **dict.fromkeys(INEFFECTIVE_TEXTS, 0),
 }
 
 RANGE_SEPARATOR = re.compile(r" ?[-/] ?| TO ")
