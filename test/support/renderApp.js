@@ -25,8 +25,9 @@ export const renderApp = async ({
 };
 
 /** Presses the control with `role` whose name equals, or matches, `name`. */
-export const press = async (name, role = 'button') =>
+export const press = async (name, role = 'button') => {
   fireEvent.press(await screen.findByRole(role, { name }));
+};
 
 /** From the crop picker, selects a pest on the main screen. */
 export const selectPest = async (cropName, kindLabel, pestName) => {
