@@ -21,3 +21,8 @@ afterEach(() => {
     fetch.mockRestore();
   }
 });
+
+// Screen tests run the whole app, whose sync and downloads finish outside act().
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});

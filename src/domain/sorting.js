@@ -1,4 +1,5 @@
 const DIGIT_RUN_WIDTH = 10;
+const NUMBER = /(?=\.?\d)(\d*)(\.\d+)?/g;
 const NON_ASCII = /[\u0080-\uffff]/;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 
@@ -16,7 +17,7 @@ export const foldText = text =>
  */
 export const getTextSortKey = text =>
   text
-    ? foldText(text).replace(/(\d+)(\.\d+)?/g, (_, integer, fraction = '') =>
+    ? foldText(text).replace(NUMBER, (_, integer, fraction = '') =>
         integer.padStart(DIGIT_RUN_WIDTH, '0').concat(fraction),
       )
     : null;

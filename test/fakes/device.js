@@ -38,8 +38,11 @@ const createFakeNetwork = isInitiallyOnline => {
 };
 
 /** Returns in-memory adapters. Passing one device to a second app is a restart. */
-export const createFakeDevice = ({ isOnline = true, ...overrides } = {}) => {
-  const blobs = new Map();
+export const createFakeDevice = ({
+  isOnline = true,
+  blobs = new Map(),
+  ...overrides
+} = {}) => {
   return {
     AudioPlayer,
     DateTimePicker,

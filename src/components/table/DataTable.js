@@ -6,7 +6,7 @@ import { sortRows } from '../../domain/tables';
 import { GUTTER, createStylesHook } from '../../theme';
 import AppText from '../AppText';
 import ColumnHeaders from './ColumnHeaders';
-import { getColumnWidths } from './layout';
+import { getTableLayout } from './layout';
 import SectionTitle from './SectionTitle';
 import TableRow from './TableRow';
 
@@ -54,8 +54,8 @@ const DataTable = ({
   const [collapsedByKey, setCollapsedByKey] = useState({});
 
   const viewportWidth = width - insets.left - insets.right;
-  const widths = useMemo(
-    () => getColumnWidths(columns, viewportWidth, fontScale),
+  const { widths, totalWidth, snapOffsets } = useMemo(
+    () => getTableLayout(columns, viewportWidth, fontScale),
     [columns, fontScale, viewportWidth],
   );
   const listSections = useMemo(
@@ -119,6 +119,8 @@ const DataTable = ({
     <Animated.ScrollView
       testID="table"
       horizontal
+      snapToOffsets={snapOffsets}
+      decelerationRate="fast"
       bounces={false}
       overScrollMode="never"
       scrollEventThrottle={1}
@@ -140,7 +142,7 @@ const DataTable = ({
         initialNumToRender={Math.ceil(height / MIN_ROW_HEIGHT) - 2}
         windowSize={3}
         showsVerticalScrollIndicator={false}
-        style={{ width: widths.reduce((sum, value) => sum + value) }}
+        style={{ width: totalWidth }}
         contentContainerStyle={{ paddingBottom: insets.bottom }}
       />
     </Animated.ScrollView>

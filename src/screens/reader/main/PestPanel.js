@@ -6,6 +6,11 @@ import BottomBar from '../../../components/BottomBar';
 import Button from '../../../components/Button';
 import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
+import {
+  DETAIL_LINK,
+  FINDER_LINK,
+  TABLE_LINKS,
+} from '../../../constants/pestLinks';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { RADII, TOUCH_TARGET, createStylesHook } from '../../../theme';
@@ -15,19 +20,7 @@ const MIN_HEIGHT_FOR_ICONS = 640;
 // The panel does not scroll, so its text stops growing before the tiles' does.
 const MAX_PANEL_FONT_SCALE = 1.4;
 
-const DESTINATIONS = [
-  { route: 'PestDetail', icon: 'book-outline', textKey: 'main.details' },
-  {
-    route: 'ActiveIngredients',
-    icon: 'flask-outline',
-    textKey: 'tables.activeIngredients',
-  },
-  {
-    route: 'TradeNames',
-    icon: 'pricetags-outline',
-    textKey: 'tables.tradeNames',
-  },
-];
+const DESTINATIONS = [DETAIL_LINK, ...TABLE_LINKS];
 
 /** The selected pest, with the buttons that lead to its pages and tables. */
 const PestPanel = ({ pest }) => {
@@ -60,8 +53,8 @@ const PestPanel = ({ pest }) => {
         <Button
           variant="secondary"
           isCompact
-          label={t('main.whatCanISpray')}
-          onPress={() => openRoute('SprayFinder')}
+          label={t(FINDER_LINK.textKey)}
+          onPress={() => openRoute(FINDER_LINK.route)}
           style={styles.finder}
         />
       </View>

@@ -11,6 +11,7 @@ import { useCatalog } from '../../../hooks/useCatalog';
 import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { PHOTO_COLORS, RADII } from '../../../theme';
 import Paragraphs from './Paragraphs';
+import SprayLinks from './SprayLinks';
 
 const LeadImage = ({ pest, images, onOpenImage }) => {
   const { t } = useTranslation('reader');
@@ -49,11 +50,11 @@ const LeadImage = ({ pest, images, onOpenImage }) => {
   );
 };
 
-const SummaryPage = ({ content, ...imageProps }) => {
+const SummaryPage = ({ pest, content, images, onOpenImage }) => {
   const { t } = useTranslation('reader');
   return (
     <ScreenScrollView>
-      <LeadImage {...imageProps} />
+      <LeadImage pest={pest} images={images} onOpenImage={onOpenImage} />
       {content.audioKey ? (
         <Card>
           <AudioClip
@@ -70,6 +71,7 @@ const SummaryPage = ({ content, ...imageProps }) => {
         </AppText>
         <Paragraphs text={content.overview || t('pest.noOverview')} />
       </Card>
+      <SprayLinks pestId={pest.id} />
       {!content.audioKey && (
         <View style={styles.noAudio}>
           <Icon name="volume-mute-outline" size={18} />

@@ -7,23 +7,31 @@ import CatalogTable from './CatalogTable';
 import { createProductColumns } from './columns';
 
 /** A table whose rows are products. A tap opens the product's sheet. */
-const ProductTable = ({ pest, hasIngredientColumn, ...tableProps }) => {
+const ProductTable = ({
+  pest,
+  sections,
+  hasIngredientColumn,
+  ...tableProps
+}) => {
   const { t } = useTranslation('reader');
   const catalog = useCatalog();
   const [openProduct, setOpenProduct] = useState(null);
   const sortKeys = useMemo(() => getProductSortKeys(catalog), [catalog]);
   const columns = useMemo(
     () =>
-      createProductColumns(t, catalog).filter(
-        column => hasIngredientColumn || column.id !== 'ingredients',
-      ),
-    [catalog, hasIngredientColumn, t],
+      createProductColumns(
+        t,
+        catalog,
+        sections.flatMap(section => section.rows),
+      ).filter(column => hasIngredientColumn || column.id !== 'ingredients'),
+    [catalog, hasIngredientColumn, sections, t],
   );
   return (
     <>
       <CatalogTable
         {...tableProps}
         pest={pest}
+        sections={sections}
         columns={columns}
         sortKeys={sortKeys}
         onRowPress={setOpenProduct}

@@ -21,10 +21,10 @@ const createTextColumn = (id, width, getText) => ({
   renderCell: row => <AppText variant="value">{getText(row)}</AppText>,
 });
 
-const createIntervalColumn = (id, getInterval) => ({
+const createIntervalColumn = (id, getInterval, products) => ({
   id,
   term: id,
-  width: 92,
+  width: products.some(product => getInterval(product).note) ? 122 : 80,
   describeCell: product => formatInterval(getInterval(product)),
   renderCell: product => (
     <IntervalText interval={getInterval(product)} hasUnit={false} />
@@ -71,7 +71,7 @@ export const createIngredientColumns = t =>
     },
   ]);
 
-export const createProductColumns = (t, catalog) =>
+export const createProductColumns = (t, catalog, products) =>
   addTitles(t, [
     {
       id: 'name',
@@ -88,8 +88,8 @@ export const createProductColumns = (t, catalog) =>
       102,
       product => product.rateText || t('common:seeLabel'),
     ),
-    createIntervalColumn('phi', getPhi),
-    createIntervalColumn('rei', getRei),
+    createIntervalColumn('phi', getPhi, products),
+    createIntervalColumn('rei', getRei, products),
     {
       id: 'toxicity',
       term: 'toxicity',
