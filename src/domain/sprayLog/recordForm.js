@@ -7,7 +7,7 @@ import { getDefaultTimes } from './sprayTimes';
 export const NEW_BLOCK_ID = 'new';
 
 export const RECORD_RULES = {
-  name: { type: 'text', required: true, maxLength: 80 },
+  name: { type: 'text', required: true, maxLength: 60 },
   labelAmount: { type: 'number', minimum: 0, maximum: 999 },
   text: { type: 'text', maxLength: MAX_TEXT_LENGTH },
 };

@@ -1,15 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import AppText from '../../../components/AppText';
+import ListRow from '../../../components/ListRow';
 import Notice from '../../../components/Notice';
 import {
   getEnteredAmount,
   resolveInterval,
 } from '../../../domain/sprayLog/restrictions';
-import {
-  formatInterval,
-  formatIntervalAmount,
-  formatShortDate,
-} from '../../../i18n/format';
+import { formatIntervalAmount, formatShortDate } from '../../../i18n/format';
 import { useSprayLogText } from './useSprayLogText';
 
 const MAX_UNSETTLED_NOTICES = 3;
@@ -27,19 +24,23 @@ const describeLengthened = (t, { product, type }) => {
   });
 };
 
-const describeUnsettled = (t, { product, type }) => {
-  const interval = resolveInterval(product[type]);
-  return t(interval.note ? 'unsettled.note' : 'unsettled.unknown', {
-    type: type.toUpperCase(),
-    interval: formatInterval(interval),
-  });
-};
+const describeUnsettled = item =>
+  [formatTitle(item), resolveInterval(item.product[item.type]).note]
+    .filter(Boolean)
+    .join('\n');
 
 /** Names the sprays behind a lengthened or unknown wait in a block's `status`. */
 const IntervalNotices = ({ status: { lengthened, unsettled } }) => {
   const t = useSprayLogText();
   const navigation = useNavigation();
   const hiddenCount = unsettled.length - MAX_UNSETTLED_NOTICES;
+
+  const openLabelField = ({ record, product, type }) =>
+    navigation.navigate('SprayRecordForm', {
+      recordId: record.id,
+      focusField: `entries.${record.products.indexOf(product)}.${type}`,
+    });
+
   return (
     <>
       {lengthened.map((item, index) => (
@@ -52,15 +53,12 @@ const IntervalNotices = ({ status: { lengthened, unsettled } }) => {
         />
       ))}
       {unsettled.slice(0, MAX_UNSETTLED_NOTICES).map((item, index) => (
-        <Notice
+        <ListRow
           key={index}
           icon="document-text-outline"
-          title={formatTitle(item)}
-          message={describeUnsettled(t, item)}
-          actionLabel={t('unsettled.action', { type: item.type.toUpperCase() })}
-          onAction={() =>
-            navigation.navigate('SprayRecordForm', { recordId: item.record.id })
-          }
+          title={t('unsettled.action', { type: item.type.toUpperCase() })}
+          subtitle={describeUnsettled(item)}
+          onPress={() => openLabelField(item)}
         />
       ))}
       {hiddenCount > 0 && (

@@ -12,10 +12,10 @@ import { useNow } from '../../../hooks/useNow';
 import { selectBlock, selectBlockRecords } from '../../../store/sprayLog';
 import { GAP } from '../../../theme';
 import BlockStatus from './BlockStatus';
+import EditBlockSheet from './EditBlockSheet';
 import IntervalNotices from './IntervalNotices';
 import RecordList from './RecordList';
 import RecordSprayBar from './RecordSprayBar';
-import RenameBlockSheet from './RenameBlockSheet';
 import { useLogDeletion } from './useLogDeletion';
 import { useSprayLogText } from './useSprayLogText';
 import { withLogStorage } from './withLogStorage';
@@ -46,7 +46,7 @@ const SprayBlockScreen = ({ navigation, route }) => {
   const { deleteBlock } = useLogDeletion();
   const block = useSelector(state => selectBlock(state, blockId));
   const records = useSelector(state => selectBlockRecords(state, blockId));
-  const [isRenaming, setIsRenaming] = useState(false);
+  const [isEditing, setIsEditing] = useState(false);
 
   // A deleted block's screen stays mounted until its transition ends.
   if (!block) {
@@ -58,6 +58,7 @@ const SprayBlockScreen = ({ navigation, route }) => {
   }
 
   const confirmDeletion = async () => {
+    setIsEditing(false);
     const isConfirmed = await confirm({
       icon: 'trash-outline',
       title: t('block.deleteTitle', { name: block.name }),
@@ -78,20 +79,12 @@ const SprayBlockScreen = ({ navigation, route }) => {
         title={block.name}
         subtitle={`${block.cropName} · ${recordCount}`}
         actions={
-          <>
-            <IconButton
-              variant="header"
-              icon="pencil-outline"
-              label={t('block.rename')}
-              onPress={() => setIsRenaming(true)}
-            />
-            <IconButton
-              variant="header"
-              icon="trash-outline"
-              label={t('block.delete')}
-              onPress={confirmDeletion}
-            />
-          </>
+          <IconButton
+            variant="header"
+            icon="create-outline"
+            label={t('block.edit')}
+            onPress={() => setIsEditing(true)}
+          />
         }
       />
       <RecordList
@@ -101,8 +94,12 @@ const SprayBlockScreen = ({ navigation, route }) => {
         }
       />
       <RecordSprayBar blockId={blockId} />
-      {isRenaming && (
-        <RenameBlockSheet block={block} onClose={() => setIsRenaming(false)} />
+      {isEditing && (
+        <EditBlockSheet
+          block={block}
+          onDelete={confirmDeletion}
+          onClose={() => setIsEditing(false)}
+        />
       )}
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../../components/AppText';
@@ -17,6 +18,8 @@ import RecordedGroups from '../RecordedGroups';
 import { useInputRules } from '../useInputRules';
 import { useSprayLogText } from '../useSprayLogText';
 
+const RANGE_PATTERN = /\d\s*[-–]\s*\d/;
+
 const withoutLabelAmount = interval => ({
   ...interval,
   labelAmount: undefined,
@@ -25,6 +28,7 @@ const withoutLabelAmount = interval => ({
 const LabelAmountField = ({ name, type, interval }) => {
   const t = useSprayLogText();
   const { value = null } = parseNumber(useWatch({ name }) ?? '');
+  const focusField = useRoute().params?.focusField;
   const isShorter = value !== null && value < interval.amount;
   return (
     <FormTextField
@@ -36,6 +40,7 @@ const LabelAmountField = ({ name, type, interval }) => {
           : t('form.label.hint')
       }
       inputMode="decimal"
+      autoFocus={name === focusField}
       rules={useInputRules('labelAmount')}
     />
   );
@@ -46,6 +51,7 @@ const ProductEntry = ({ name, product, onRemove }) => {
   const t = useSprayLogText();
   const nameRules = useInputRules('name');
   const textRules = useInputRules('text');
+  const rate = useWatch({ name: `${name}.rate` });
   const isUnlisted = product.productId === null;
   const title = product.name || t('form.unlisted');
   const intervals = INTERVAL_TYPES.map(type => ({
@@ -111,6 +117,7 @@ const ProductEntry = ({ name, product, onRemove }) => {
       <FormTextField
         name={`${name}.rate`}
         label={t('form.rate')}
+        hint={RANGE_PATTERN.test(rate) ? t('form.rateRange') : undefined}
         autoCapitalize="none"
         autoCorrect={false}
         rules={textRules}

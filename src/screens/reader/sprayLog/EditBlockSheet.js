@@ -6,7 +6,7 @@ import Sheet from '../../../components/Sheet';
 import { saveLogEntries } from '../../../store/sprayLog';
 import BlockNameField from './BlockNameField';
 
-const RenameBlockSheet = ({ block, onClose }) => {
+const EditBlockSheet = ({ block, onDelete, onClose }) => {
   const { t } = useTranslation('reader');
   const dispatch = useDispatch();
   const { control, handleSubmit } = useForm({
@@ -22,19 +22,28 @@ const RenameBlockSheet = ({ block, onClose }) => {
 
   return (
     <Sheet
-      title={t('sprayLog.block.rename')}
+      title={t('sprayLog.block.edit')}
       onClose={onClose}
-      footer={<Button label={t('common:actions.save')} onPress={saveName} />}
+      footer={
+        <>
+          <Button label={t('common:actions.save')} onPress={saveName} />
+          <Button
+            variant="danger"
+            icon="trash-outline"
+            label={t('sprayLog.block.delete')}
+            onPress={onDelete}
+          />
+        </>
+      }
     >
       <BlockNameField
         control={control}
         blockId={block.id}
         cropId={block.cropId}
-        autoFocus
         onSubmitEditing={saveName}
       />
     </Sheet>
   );
 };
 
-export default RenameBlockSheet;
+export default EditBlockSheet;
