@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useCatalog } from '../hooks/useCatalog';
+import { useCatalog, useIsPreview } from '../hooks/useCatalog';
 import { formatDate } from '../i18n/format';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -10,7 +10,7 @@ const LabelNotice = ({ cropId, style }) => {
   const { t } = useTranslation();
   const catalog = useCatalog();
   const citation = catalog.getCrop(cropId)?.sourceCitation;
-  const { publishedAt } = catalog.bundle;
+  const publishedAt = !useIsPreview() && catalog.bundle.publishedAt;
   const lines = [
     citation && t('source', { citation }),
     publishedAt && t('publishedOn', { date: formatDate(publishedAt) }),

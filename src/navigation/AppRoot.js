@@ -7,6 +7,7 @@ import { useAppLanguage } from '../hooks/useAppLanguage';
 import { useAutomaticSync } from '../hooks/useAutomaticSync';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { useColors } from '../theme';
+import EditorNavigator from './EditorNavigator';
 import ReaderNavigator from './ReaderNavigator';
 import { useStackOptions } from './useStackOptions';
 
@@ -36,6 +37,7 @@ const AppRoot = () => {
         >
           <Stack.Navigator screenOptions={screenOptions}>
             <Stack.Screen name="Reader" component={ReaderNavigator} />
+            <Stack.Screen name="Editor" component={EditorNavigator} />
           </Stack.Navigator>
         </NavigationContainer>
         <SaveFailureBanner />

@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { createApiClient } from './api/client';
 import { createMediaCache } from './mediaCache';
+import { createTaxonomyClient } from './TaxonomyClient';
 
 /** Returns the objects that thunks (as their third argument) and hooks share. */
 export const createServices = ({ apiUrl, device }) => {
@@ -10,5 +11,6 @@ export const createServices = ({ apiUrl, device }) => {
     cropDownloadControllers: new Map(),
     mediaCache: createMediaCache(services),
     runSyncInOrder: pLimit(1),
+    taxonomyClient: createTaxonomyClient(services),
   };
 };

@@ -1,3 +1,4 @@
+import { SCHEME_BY_KIND, normalizeGroupCode } from '../groups';
 import { sortByName } from '../sorting';
 import { setRating } from './efficacies';
 import { pickFields, saveFields } from './rowEdits';
@@ -24,6 +25,21 @@ export const readIngredient = (catalog, id) => ({
     rating: catalog.getRating(pest.id, id),
   })),
 });
+
+/** Returns blank values, which list the ingredient for `pestId` if that is given. */
+export const readNewIngredient = (catalog, pestId) => ({
+  ...pickFields(null, INGREDIENT_FIELDS),
+  groupScheme: SCHEME_BY_KIND[catalog.getPest(pestId)?.kind] ?? null,
+  ratings: pestId ? [{ pestId, rating: null }] : [],
+});
+
+/** A newly typed code needs its scheme, because codes collide across schemes. */
+export const validateIngredient = (catalog, id, { groupScheme, groupCode }) =>
+  groupCode &&
+  !groupScheme &&
+  groupCode !== normalizeGroupCode(catalog.getIngredient(id)?.groupCode)
+    ? { groupScheme: { code: 'schemeRequired' } }
+    : {};
 
 /** `form` is `{ id, values, initialValues }`, with values shaped as `readIngredient`'s. */
 export const saveIngredient = (catalog, form) => {

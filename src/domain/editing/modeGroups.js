@@ -33,12 +33,6 @@ const resolveGroup = (catalog, scheme, code) =>
   findGroupByCode(catalog, scheme, code) ??
   findGroupByCode(catalog, null, code);
 
-/** Returns the codes within `groupCode` that have no group row. */
-export const getUndefinedCodes = (catalog, scheme, groupCode) =>
-  splitGroupCode(groupCode).filter(
-    code => !resolveGroup(catalog, scheme, code),
-  );
-
 const getIngredientSchemes = (catalog, ingredient) =>
   ingredient.groupScheme
     ? [ingredient.groupScheme]

@@ -1,3 +1,5 @@
+import { uniqueBy } from '../../utils/collections';
+import { foldText, sortByName } from '../sorting';
 import { putRow, removeRows } from './rowEdits';
 
 export const findTarget = (catalog, productId, pestId) =>
@@ -22,6 +24,27 @@ export const getCropProducts = (catalog, cropId) =>
   catalog.bundle.tradeProducts.filter(product =>
     isProductOnCrop(catalog, product, cropId),
   );
+
+/**
+ * Returns what can be added to the pest, or without `pestId` to the crop: the
+ * crop's unlisted products, then one row for each name that only other crops have.
+ */
+export const getAddableProducts = (catalog, cropId, pestId) => {
+  const getNameKey = product => foldText(product.name);
+  const cropProducts = getCropProducts(catalog, cropId);
+  const cropNameKeys = new Set(cropProducts.map(getNameKey));
+  const otherProducts = catalog.bundle.tradeProducts.filter(
+    product => !cropNameKeys.has(getNameKey(product)),
+  );
+  return [
+    ...sortByName(
+      cropProducts.filter(
+        ({ id }) => pestId && !findTarget(catalog, id, pestId),
+      ),
+    ),
+    ...sortByName(uniqueBy(otherProducts, getNameKey)),
+  ];
+};
 
 /** Gives no edit for another crop's product, whose directions must not carry over. */
 export const addProductToPest = (catalog, productId, pestId) => {

@@ -56,7 +56,8 @@ export const FIELD_RULES = {
     },
     label: NON_NULL_TEXT,
     colorHex: {
-      ...NAME,
+      type: 'text',
+      required: true,
       pattern: /^#[0-9A-Fa-f]{6}$/,
       patternCode: 'invalidColor',
     },
@@ -85,4 +86,14 @@ export const FIELD_RULES = {
   },
   productIngredients: {},
   productTargets: {},
+};
+
+/** The pest form spans three tables. Its overview can wait until publishing. */
+export const PEST_FORM_RULES = {
+  ...FIELD_RULES.pests,
+  ...FIELD_RULES.pestContents,
+  overview: NON_NULL_TEXT,
+  // Measured from the file, not typed.
+  audioSeconds: null,
+  images: { type: 'list', itemRules: FIELD_RULES.galleryImages },
 };

@@ -13,11 +13,26 @@ const parseInput = (rule, input) => {
   return { value: input };
 };
 
-/** Returns the error of a form control's `input` under `rule`, or null. */
-export const validateInput = (rule, input) => {
+const validateInput = (rule, input) => {
+  if (rule.type === 'list') {
+    return input.flatMap(item =>
+      Object.values(validateInputs(rule.itemRules, item)),
+    )[0];
+  }
   const { value, error } = parseInput(rule, input);
   return error ?? validateValue(rule, value);
 };
+
+/** Returns `{ [field]: { code, ...values } }`. A list has its first item's error. */
+export const validateInputs = (rules, inputs) =>
+  Object.fromEntries(
+    Object.keys(inputs)
+      .map(field => [
+        field,
+        rules[field] && validateInput(rules[field], inputs[field]),
+      ])
+      .filter(([, error]) => error),
+  );
 
 const convertFields = (rules, fields, convert) =>
   Object.fromEntries(

@@ -7,7 +7,7 @@ import {
 } from './limits';
 
 // An encoder pads a clip with up to this much silence.
-const ENCODER_PADDING_SECONDS = 0.1;
+const ENCODER_PADDING_SECONDS = 0.25;
 
 const MAX_BYTES = { image: MAX_IMAGE_BYTES, audio: MAX_AUDIO_BYTES };
 

@@ -6,9 +6,9 @@ import {
 import {
   readIngredient,
   saveIngredient,
+  validateIngredient,
 } from '../../../src/domain/editing/ingredients';
 import {
-  getUndefinedCodes,
   readGroup,
   saveGroup,
   validateGroup,
@@ -127,10 +127,12 @@ describe('groups', () => {
     expect(validateGroup(catalog, groupKey, values)).toEqual(expectedErrors);
   });
 
-  test('finds the typed codes that have no group', () => {
-    expect(getUndefinedCodes(catalog, 'FRAC', 'm04, 11/1b')).toEqual([
-      '11',
-      '1B',
-    ]);
+  test('a newly typed code needs a scheme', () => {
+    expect(
+      validateIngredient(catalog, 'bacillus', {
+        groupScheme: null,
+        groupCode: '44',
+      }),
+    ).toEqual({ groupScheme: { code: 'schemeRequired' } });
   });
 });

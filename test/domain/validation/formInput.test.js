@@ -2,7 +2,7 @@ import { FIELD_RULES } from '../../../src/domain/validation/fieldRules';
 import {
   formatValues,
   parseInputs,
-  validateInput,
+  validateInputs,
 } from '../../../src/domain/validation/formInput';
 
 const PRODUCT_RULES = FIELD_RULES.tradeProducts;
@@ -40,5 +40,7 @@ test.each([
   ['1,000', 'ambiguousNumber'],
   ['-3', 'tooSmall'],
 ])('the input %j has the error %s', (input, code) => {
-  expect(validateInput(PRODUCT_RULES.reiHours, input).code).toBe(code);
+  expect(validateInputs(PRODUCT_RULES, { reiHours: input }).reiHours.code).toBe(
+    code,
+  );
 });

@@ -2,6 +2,7 @@ import common from './common.json';
 import home from './editor/home.json';
 import lists from './editor/lists.json';
 import forms from './editor/forms.json';
+import fields from './editor/fields.json';
 import validation from './editor/validation.json';
 import media from './editor/media.json';
 import session from './editor/session.json';
@@ -28,6 +29,7 @@ export default {
     home,
     lists,
     forms,
+    fields,
     validation,
     media,
     session,

@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '../../../components/Button';
+import GroupBadges from '../../../components/GroupBadges';
+import OptionSheet from '../../../components/OptionSheet';
+import { setRating } from '../../../domain/editing/efficacies';
+import { movePestIngredient } from '../../../domain/editing/reorder';
+import { useToast } from '../../../hooks/useToast';
+import { formatRating } from '../../../i18n/format';
+import EditorList from './EditorList';
+import { getIngredientOptions } from './ingredientOptions';
+import RatingPicker from './RatingPicker';
+import { useDeletion } from './useDeletion';
+import { useDraftEditing } from './useDraftEditing';
+
+/** The pest's ingredients, each with its rating. A tap writes to the draft at once. */
+const EfficacyGrid = ({ pest, header }) => {
+  const { t } = useTranslation('editor');
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const { catalog, applyEdits } = useDraftEditing();
+  const { requestIngredientDeletion, requestIngredientRemoval } = useDeletion();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const ingredients = catalog.getPestIngredients(pest.id);
+  const hasUnlistedIngredients =
+    catalog.bundle.activeIngredients.length > ingredients.length;
+
+  const rows = ingredients.map(ingredient => {
+    const { id, name } = ingredient;
+    const rating = catalog.getRating(pest.id, id);
+    const changeRating = value =>
+      value !== rating && applyEdits(setRating(catalog, pest.id, id, value));
+    return {
+      key: id,
+      title: name,
+      subtitle: formatRating(rating),
+      trailing: (
+        <GroupBadges
+          groups={catalog.getIngredientGroups(ingredient, pest.kind)}
+        />
+      ),
+      details: (
+        <RatingPicker subject={name} value={rating} onChange={changeRating} />
+      ),
+      onPress: () =>
+        navigation.navigate('IngredientForm', { ingredientId: id }),
+      onRemove: () => requestIngredientRemoval(ingredient, pest),
+      onDelete: () => requestIngredientDeletion(ingredient),
+    };
+  });
+
+  const addIngredient = id => {
+    applyEdits(setRating(catalog, pest.id, id, null));
+    showToast({
+      message: t('lists.added', { name: catalog.getIngredient(id).name }),
+    });
+  };
+
+  const createIngredient = () => {
+    setIsSheetOpen(false);
+    navigation.navigate('IngredientForm', { pestId: pest.id });
+  };
+
+  return (
+    <>
+      <EditorList
+        rows={rows}
+        textKey="efficacy"
+        icon="flask-outline"
+        header={header}
+        onAdd={
+          hasUnlistedIngredients ? () => setIsSheetOpen(true) : createIngredient
+        }
+        onMove={(...indexes) =>
+          applyEdits(movePestIngredient(catalog, pest.id, ...indexes))
+        }
+      />
+      {isSheetOpen && (
+        <OptionSheet
+          title={t('lists.efficacy.add')}
+          options={getIngredientOptions(catalog).filter(option =>
+            ingredients.every(({ id }) => id !== option.value),
+          )}
+          footer={
+            <Button
+              icon="add"
+              label={t('forms.ingredient.new')}
+              onPress={createIngredient}
+            />
+          }
+          onSelect={addIngredient}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+};
+
+export default EfficacyGrid;

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import Divider from '../../../components/Divider';
+import EditorTextField from './EditorTextField';
+
+const DirectionFields = ({ control }) => {
+  const { t } = useTranslation('editor');
+
+  const renderField = (name, props) => (
+    <EditorTextField
+      control={control}
+      name={name}
+      hint={t(`forms.hints.${name}`)}
+      autoCorrect={false}
+      {...props}
+    />
+  );
+
+  return (
+    <>
+      {renderField('rateText', { autoCapitalize: 'none' })}
+      <Divider />
+      {renderField('phiDays', { inputMode: 'decimal' })}
+      {renderField('phiNote')}
+      <Divider />
+      {renderField('reiHours', { inputMode: 'decimal' })}
+      {renderField('reiNote')}
+      <Divider />
+      {renderField('maxApplicationCount', { inputMode: 'numeric' })}
+      {renderField('maxSeasonAmount', { autoCapitalize: 'none' })}
+    </>
+  );
+};
+
+export default DirectionFields;

@@ -1,0 +1,122 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
+import AppText from '../../../components/AppText';
+import EmptyState from '../../../components/EmptyState';
+import Header from '../../../components/Header';
+import Icon from '../../../components/Icon';
+import Screen from '../../../components/Screen';
+import ScreenScrollView from '../../../components/ScreenScrollView';
+import Touchable from '../../../components/Touchable';
+import { PreviewCatalogContext } from '../../../hooks/useCatalog';
+import ReaderNavigator from '../../../navigation/ReaderNavigator';
+import { selectDraftCatalog } from '../../../store/draft';
+import {
+  GAP,
+  GUTTER,
+  RADII,
+  TOUCH_TARGET,
+  ThemeProvider,
+  createStylesHook,
+} from '../../../theme';
+import AboveBottomBar from '../catalog/AboveBottomBar';
+
+const MAX_FONT_SCALE = 1.4;
+
+const PreviewBar = ({ onExit }) => {
+  const { t } = useTranslation('editor');
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const padding = {
+    paddingBottom: Math.max(insets.bottom, 8),
+    paddingHorizontal: GUTTER + Math.max(insets.left, insets.right),
+  };
+  return (
+    <View style={[styles.bar, padding]}>
+      <Icon name="eye-outline" size={22} color="onPrimary" />
+      <View style={styles.flexible}>
+        <AppText
+          variant="label"
+          color="onPrimary"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {t('home.previewBar.title')}
+        </AppText>
+        <AppText
+          variant="detail"
+          color="onPrimaryMuted"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {t('home.notPublished')}
+        </AppText>
+      </View>
+      <Touchable onPress={onExit} style={styles.exitButton}>
+        <AppText
+          variant="label"
+          color="onPrimary"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {t('home.previewBar.exit')}
+        </AppText>
+      </Touchable>
+    </View>
+  );
+};
+
+/** The reader's screens on the draft's catalog. */
+const PreviewScreen = ({ navigation }) => {
+  const { t } = useTranslation('editor');
+  const styles = useStyles();
+  const catalog = useSelector(selectDraftCatalog);
+
+  if (catalog.getCrops().length === 0) {
+    return (
+      <Screen>
+        <Header title={t('home.preview')} />
+        <ScreenScrollView>
+          <EmptyState
+            icon="eye-outline"
+            title={t('lists.crops.empty')}
+            message={t('lists.crops.emptyMessage')}
+            actionLabel={t('lists.crops.add')}
+            onAction={() => navigation.replace('CropForm')}
+          />
+        </ScreenScrollView>
+      </Screen>
+    );
+  }
+
+  return (
+    <View style={styles.flexible}>
+      <AboveBottomBar>
+        <ThemeProvider name="reader">
+          <PreviewCatalogContext value={catalog}>
+            <ReaderNavigator />
+          </PreviewCatalogContext>
+        </ThemeProvider>
+      </AboveBottomBar>
+      <PreviewBar onExit={() => navigation.popTo('EditorHome')} />
+    </View>
+  );
+};
+
+const useStyles = createStylesHook(colors => ({
+  flexible: { flex: 1 },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP,
+    paddingTop: 8,
+    backgroundColor: colors.primary,
+  },
+  exitButton: {
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+    paddingHorizontal: 18,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.primaryRaised,
+  },
+}));
+
+export default PreviewScreen;
