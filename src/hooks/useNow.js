@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
+import { MILLISECONDS_PER_MINUTE } from '../domain/sprayLog/sprayTimes';
 import { useIsForeground } from './useIsForeground';
-
-const MILLISECONDS_PER_MINUTE = 60_000;
 
 /** Returns the current time, renewed on each minute and on a return to the app. */
 export const useNow = () => {

@@ -26,9 +26,13 @@ export const createListeners = () => {
   startListening({
     predicate: ({ type, key }) =>
       type === bundleInstalled.type ||
-      type === logEntriesSaved.type ||
       (type === REHYDRATE && ['bundle', 'sprayLog'].includes(key)),
     effect: (_, { dispatch }) => dispatch(reviseLog()),
+  });
+
+  startListening({
+    actionCreator: logEntriesSaved,
+    effect: ({ payload }, { dispatch }) => dispatch(reviseLog(payload.records)),
   });
 
   return middleware;

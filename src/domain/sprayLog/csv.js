@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 import { indexBy } from '../../utils/collections';
 import { sortBy } from '../sorting';
 import { getBlockStatus, getEnteredAmount } from './restrictions';
+import { roundUpToMinute } from './sprayTimes';
 
 const BYTE_ORDER_MARK = '\ufeff';
 const TIMESTAMP_FORMAT = 'YYYY-MM-DD HH:mm';
@@ -12,17 +13,21 @@ const TIMESTAMP_FORMAT = 'YYYY-MM-DD HH:mm';
 const NON_TEXT_PATTERN =
   /^\s*[=+\-@]|^[\t\r]|^\d{1,2}([-/:]\d{1,4}){1,2}$|^0\d+$|^\d+E\d+$/i;
 
-const formatTimestamp = timestamp => moment(timestamp).format(TIMESTAMP_FORMAT);
+// `Date` parses an ISO string many times faster than moment does.
+const formatTimestamp = (timestamp, format = TIMESTAMP_FORMAT) =>
+  moment(new Date(timestamp)).format(format);
 
 const formatGroup = ({ scheme, code }) => (scheme ? `${scheme} ${code}` : code);
 
 const formatRestriction = ({ state, until }, getText) =>
-  state === 'unknown' ? getText('checkLabel') : formatTimestamp(until);
+  state === 'unknown'
+    ? getText('checkLabel')
+    : formatTimestamp(roundUpToMinute(until));
 
 const CELL_GETTERS = {
   start: ({ record }) => formatTimestamp(record.startedAt),
   end: ({ record }) => formatTimestamp(record.endedAt),
-  timeZone: ({ record }) => moment(record.endedAt).format('[UTC]Z'),
+  timeZone: ({ record }) => formatTimestamp(record.endedAt, '[UTC]Z'),
   block: ({ block }) => block.name,
   crop: ({ block }) => block.cropName,
   product: ({ product }) => product.name,

@@ -1,5 +1,6 @@
 import moment from 'moment';
 
+export const MILLISECONDS_PER_MINUTE = 60_000;
 const DEFAULT_DURATION_HOURS = 1;
 
 const withTimeOfDay = (day, time) => {
@@ -29,7 +30,7 @@ const createTimes = (day, startTime, endTime) => {
 };
 
 export const roundUpToMinute = time =>
-  moment(time).add(59_999, 'milliseconds').startOf('minute').valueOf();
+  Math.ceil(time / MILLISECONDS_PER_MINUTE) * MILLISECONDS_PER_MINUTE;
 
 /** Returns `{ startedAt, endedAt }` for a spray that has just finished. */
 export const getDefaultTimes = now => {

@@ -19,12 +19,16 @@ export const mergeIntoLog = otherLog => async (dispatch, getState) => {
   return { counts, isStored: await dispatch(saveLogEntries(log)) };
 };
 
-/** Stores each running interval that the published catalog lengthens. */
-export const reviseLog = () => (dispatch, getState) => {
-  const log = selectSprayLog(getState());
+/**
+ * Stores each running interval that the published catalog lengthens, among
+ * `savedRecords` if given and otherwise in the whole log.
+ */
+export const reviseLog = savedRecords => (dispatch, getState) => {
+  const { blocks, records } = selectSprayLog(getState());
+  const log = { blocks, records: savedRecords ?? records };
   const catalog = selectPublishedCatalog(getState());
-  const records = reviseRecords(log, catalog, Date.now());
-  if (records !== log.records) {
-    dispatch(logEntriesSaved({ records }));
+  const revisedRecords = reviseRecords(log, catalog, Date.now());
+  if (revisedRecords !== log.records) {
+    dispatch(logEntriesSaved({ records: revisedRecords }));
   }
 };

@@ -22,6 +22,8 @@ const FileAction = ({ name, icon, disabled, onRun }) => {
 
   const runAction = async () => {
     setIsBusy(true);
+    // Lets the spinner appear before a large log blocks the JavaScript thread.
+    await new Promise(resolve => requestAnimationFrame(resolve));
     try {
       await onRun();
     } catch (error) {

@@ -18,7 +18,7 @@ import RecordedGroups from '../RecordedGroups';
 import { useInputRules } from '../useInputRules';
 import { useSprayLogText } from '../useSprayLogText';
 
-const RANGE_PATTERN = /\d\s*[-–]\s*\d/;
+const RANGE_PATTERN = /\d\s*(-|–|to)\s*\d/;
 
 const withoutLabelAmount = interval => ({
   ...interval,

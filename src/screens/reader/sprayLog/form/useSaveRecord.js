@@ -27,8 +27,8 @@ const describeWarning = (t, { code, groups, date, ...values }) =>
 
 /**
  * Returns `saveRecord(values, cropName)`, which resolves with the record, or
- * with null if a warning sent the grower back. A failed write keeps the record
- * in memory, under the app's banner that offers a retry.
+ * with null if a warning sent the grower back. It does not wait for the write:
+ * a toast confirms that, or the app's banner offers a retry.
  */
 export const useSaveRecord = recordId => {
   const t = useSprayLogText();
@@ -85,15 +85,12 @@ export const useSaveRecord = recordId => {
       cropName,
       updatedAt,
     };
-    const isStored = await dispatch(
+    dispatch(
       saveLogEntries({
         blocks: isNewBlock ? [newBlock] : [],
         records: [storedRecord ? keepRevisions(record, storedRecord) : record],
       }),
-    );
-    if (isStored) {
-      showToast({ message: t('form.saved') });
-    }
+    ).then(isStored => isStored && showToast({ message: t('form.saved') }));
     return record;
   };
 };
