@@ -1,34 +1,47 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { getRei, isIntervalCertain } from '../domain/intervals';
 import { getHarvestInterval } from '../domain/spray/waits';
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import AppText from './AppText';
 import IntervalText from './IntervalText';
 
-const Direction = ({ label, children }) => (
-  <View style={!useIsLargeText() && styles.column}>
-    <AppText variant="detail" color="textSecondary">
+const MIN_WIDTH_FOR_COLUMNS = 375;
+const MAX_COLUMN_TEXT_LENGTH = 24;
+
+const Direction = ({ label, isColumn, children }) => (
+  <View style={isColumn ? styles.column : styles.row}>
+    <AppText
+      variant="detail"
+      color="textSecondary"
+      style={!isColumn && styles.label}
+    >
       {label}
     </AppText>
-    {children}
+    <View style={!isColumn && styles.value}>{children}</View>
   </View>
 );
 
-/** A product's rate, and its waits before harvest and before re-entry. */
+/** A product's rate and its two waits: in three columns if they fit, else in rows. */
 const DirectionsSummary = ({ product }) => {
   const { t } = useTranslation('reader');
+  const { width } = useWindowDimensions();
   const isLargeText = useIsLargeText();
   const harvestInterval = getHarvestInterval(product);
   const rei = getRei(product);
+  const hasLongText = [product.rateText, harvestInterval.note, rei.note].some(
+    text => text?.length > MAX_COLUMN_TEXT_LENGTH,
+  );
+  const isColumn =
+    width >= MIN_WIDTH_FOR_COLUMNS && !isLargeText && !hasLongText;
   return (
-    <View style={[styles.summary, !isLargeText && styles.row]}>
-      <Direction label={t('finder.directions.rate')}>
+    <View style={isColumn ? styles.row : styles.rows}>
+      <Direction label={t('finder.directions.rate')} isColumn={isColumn}>
         <AppText variant="label">
           {product.rateText || t('common:seeLabel')}
         </AppText>
       </Direction>
-      <Direction label={t('finder.directions.harvest')}>
+      <Direction label={t('finder.directions.harvest')} isColumn={isColumn}>
         <IntervalText interval={harvestInterval} />
         {harvestInterval.amount !== null && !isIntervalCertain(rei) && (
           <AppText variant="badge" color="warning">
@@ -36,7 +49,7 @@ const DirectionsSummary = ({ product }) => {
           </AppText>
         )}
       </Direction>
-      <Direction label={t('finder.directions.reentry')}>
+      <Direction label={t('finder.directions.reentry')} isColumn={isColumn}>
         <IntervalText interval={rei} />
       </Direction>
     </View>
@@ -44,9 +57,11 @@ const DirectionsSummary = ({ product }) => {
 };
 
 const styles = StyleSheet.create({
-  summary: { gap: 8 },
-  row: { flexDirection: 'row' },
+  rows: { gap: 4 },
+  row: { flexDirection: 'row', gap: 8 },
   column: { flex: 1 },
+  label: { flex: 4 },
+  value: { flex: 5 },
 });
 
 export default DirectionsSummary;

@@ -141,7 +141,7 @@ const FilterChips = ({ finder }) => {
         />
         {renderSheetChip(
           'pests',
-          'add',
+          pests.length > 1 ? 'bug-outline' : 'add',
           t('finder.pests.chip'),
           pests.length > 1 && t('finder.pests.count', { count: pests.length }),
         )}

@@ -46,7 +46,9 @@ const SprayFinderScreen = ({ navigation, route }) => {
       )}
       {entries.length > 0 && (
         <AppText variant="detail" color="textSecondary" style={styles.hint}>
-          {t(`finder.lists.${listName}.hint`)}
+          {t(`finder.lists.${listName}.hint`, {
+            context: pests.length > 1 ? 'severalPests' : undefined,
+          })}
         </AppText>
       )}
     </View>

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
-import Chip from '../../../components/Chip';
 import DirectionsSummary from '../../../components/DirectionsSummary';
 import Divider from '../../../components/Divider';
 import EmptyState from '../../../components/EmptyState';
@@ -12,12 +11,11 @@ import LabelNotice from '../../../components/LabelNotice';
 import ProductSheet from '../../../components/ProductSheet';
 import ProductTraits from '../../../components/ProductTraits';
 import Screen from '../../../components/Screen';
-import WrapRow from '../../../components/WrapRow';
-import { KIND_ICONS } from '../../../constants/kinds';
 import { getProductListings } from '../../../domain/search/listings';
 import { useCatalog } from '../../../hooks/useCatalog';
 import { useContentStyle } from '../../../hooks/useContentStyle';
 import ListingCard from './ListingCard';
+import PestChips from './PestChips';
 
 /** Each crop that a product name is listed for, with that crop's directions. */
 const ProductListingsScreen = ({ navigation, route }) => {
@@ -55,19 +53,7 @@ const ProductListingsScreen = ({ navigation, route }) => {
       <AppText variant="detail" color="textSecondary">
         {t(pests.length > 0 ? 'product.listedFor' : 'search.noPests')}
       </AppText>
-      <WrapRow>
-        {pests.map(pest => (
-          <Chip
-            key={pest.id}
-            role="button"
-            icon={KIND_ICONS[pest.kind]}
-            label={pest.name}
-            onPress={() =>
-              navigation.navigate('PestDetail', { pestId: pest.id })
-            }
-          />
-        ))}
-      </WrapRow>
+      <PestChips pests={pests} />
     </ListingCard>
   );
 

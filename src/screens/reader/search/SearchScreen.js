@@ -119,9 +119,9 @@ const SearchScreen = ({ navigation, route }) => {
           <SearchField
             variant="header"
             autoFocus
-            aria-label={t('crops.search')}
             placeholder={t('search.placeholder')}
             maxLength={MAX_QUERY_LENGTH}
+            maxFontSizeMultiplier={1.4}
             value={query}
             onChangeText={setQuery}
             style={styles.field}
