@@ -1,7 +1,6 @@
 """Finds the rows of one file that contradict each other."""
 
-from collections import defaultdict
-from collections.abc import Hashable
+from collections.abc import Hashable, Iterator
 from dataclasses import dataclass, field
 from typing import Any
 
@@ -50,6 +49,31 @@ def get_subject_key(row: MatchedRow, statement: Statement) -> tuple[Any, ...]:
     """Identify the statement's row. Directions belong to a crop even if the product has none."""
     crop_id = row.crop["id"] if statement.table == "tradeProducts" else None
     return statement.table, get_row_key(statement.table, statement.row), crop_id
+
+
+def iterate_values(rows: list[MatchedRow]) -> Iterator[tuple[Any, Any, MatchedRow, Statement]]:
+    """Yield ((subject key, field name), value, row, statement) for every stated value."""
+    for row in rows:
+        for statement in row.statements:
+            subject_key = get_subject_key(row, statement)
+            for field_name, value in statement.values.items():
+                yield (subject_key, field_name), value, row, statement
+
+
+def find_disputed_claims(rows: list[MatchedRow]) -> dict[Any, list[Claim]]:
+    """Return the claims on each field that has several. Only those are kept in memory."""
+    first_values: dict[Any, Any] = {}
+    claims: dict[Any, dict[Hashable, Claim]] = {
+        key: {}
+        for key, value, _, _ in iterate_values(rows)
+        if first_values.setdefault(key, value) != value
+    }
+    for key, value, row, statement in iterate_values(rows if claims else []):
+        if key in claims:
+            claim = claims[key].setdefault(get_comparable_value(key[1], value), Claim(value))
+            claim.rows.append(row)
+            claim.statements.append(statement)
+    return {key: list(by_value.values()) for key, by_value in claims.items() if len(by_value) > 1}
 
 
 def format_value(value: Any) -> str:
@@ -104,20 +128,7 @@ class ConflictFinder:
                     statement.values[field_name] = claims[labels.index(answer)].value
 
     def _check_values(self, rows: list[MatchedRow]) -> None:
-        claims_by_field: dict[Any, dict[Hashable, Claim]] = defaultdict(dict)
-        for row in rows:
-            for statement in row.statements:
-                subject_key = get_subject_key(row, statement)
-                for field_name, value in statement.values.items():
-                    claim = claims_by_field[subject_key, field_name].setdefault(
-                        get_comparable_value(field_name, value), Claim(value)
-                    )
-                    claim.rows.append(row)
-                    claim.statements.append(statement)
-        for (subject_key, field_name), claims_by_value in claims_by_field.items():
-            claims = list(claims_by_value.values())
-            if len(claims) == 1:
-                continue
+        for (subject_key, field_name), claims in find_disputed_claims(rows).items():
             if field_name in QUESTION_FIELDS:
                 self._ask_for_value(subject_key, field_name, claims)
             else:

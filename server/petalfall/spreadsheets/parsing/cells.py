@@ -2,13 +2,14 @@
 
 import re
 from collections.abc import Mapping
+from functools import lru_cache
 from typing import Literal, NamedTuple, TypeVar
 
 from petalfall.bundles.schemas import PestKind, Scheme, Toxicity
 from petalfall.spreadsheets.parsing.headers import RATE_UNITS
 from petalfall.spreadsheets.parsing.ratings import UNKNOWN_TEXTS
 from petalfall.spreadsheets.problems import RowError
-from petalfall.spreadsheets.text import normalize_dashes, strip_footnote_marks
+from petalfall.spreadsheets.text import KEY_CACHE_SIZE, normalize_dashes, strip_footnote_marks
 
 T = TypeVar("T")
 
@@ -142,10 +143,11 @@ def is_bare_amount(text: str) -> bool:
     return not re.search(r"[^\W\d_]|%", re.sub(r"\bto\b", "", text, flags=re.IGNORECASE))
 
 
-def split_group_code(code: str | None) -> list[str]:
-    """Split into normalized codes: "7, m03" gives ["7", "M3"]."""
+@lru_cache(maxsize=KEY_CACHE_SIZE)
+def split_group_code(code: str | None) -> tuple[str, ...]:
+    """Split into normalized codes: "7, m03" gives ("7", "M3")."""
     parts = (part.replace(" ", "") for part in GROUP_SEPARATORS.split((code or "").upper()))
-    return list(dict.fromkeys(re.sub(r"^([A-Z]*)0+(?=\d)", r"\1", part) for part in parts if part))
+    return tuple(dict.fromkeys(re.sub(r"^([A-Z]*)0+(?=\d)", r"\1", part) for part in parts if part))
 
 
 def parse_group(text: str, default_scheme: Scheme | None) -> Group | None:

@@ -5,6 +5,7 @@ import io
 import re
 from collections.abc import Callable, Iterator
 from contextlib import suppress
+from functools import cache
 from itertools import islice
 
 from petalfall.errors import InvalidInputError, Issue
@@ -59,6 +60,8 @@ def read_csv(content: bytes, score_header: Callable[[list[str]], int]) -> Grid:
     delimiter = choose_delimiter(text, score_header)
     rows: list[GridRow] = []
     number = cell_count = 0
+    # Equal cells then share one string.
+    clean_cell = cache(lambda cell: TEXT_PREFIX.sub("", clean_text(cell)))
     try:
         for number, record in enumerate(split_records(text, delimiter, strict=True), start=1):
             if not any(record):
@@ -66,7 +69,7 @@ def read_csv(content: bytes, score_header: Callable[[list[str]], int]) -> Grid:
             check_limit(len(record), MAX_COLUMNS, "columns")
             cell_count += len(record)
             check_limit(cell_count, MAX_CELLS, "cells")
-            cells = [TEXT_PREFIX.sub("", clean_text(cell)) if cell else "" for cell in record]
+            cells = list(map(clean_cell, record))
             if any(cells):
                 rows.append(GridRow(number, cells))
                 check_row_count(len(rows))
