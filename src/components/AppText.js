@@ -1,7 +1,7 @@
+import { useContext } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { TYPOGRAPHY, useColors } from '../theme';
-
-const MAX_FONT_SCALE = 2;
+import { MaxFontScaleContext } from './Bar';
 
 /** Text in a `variant` of the type scale and a `color` named in the palette. */
 const AppText = ({
@@ -13,7 +13,7 @@ const AppText = ({
   ...props
 }) => (
   <Text
-    maxFontSizeMultiplier={MAX_FONT_SCALE}
+    maxFontSizeMultiplier={useContext(MaxFontScaleContext)}
     {...props}
     style={[
       styles[variant],

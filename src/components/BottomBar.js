@@ -1,7 +1,7 @@
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useContentStyle } from '../hooks/useContentStyle';
 import { RADII, SHADOWS, createStylesHook } from '../theme';
+import Bar from './Bar';
 
 /** Holds a screen's main action below its scrolling content. */
 const BottomBar = ({ style, children }) => {
@@ -9,9 +9,9 @@ const BottomBar = ({ style, children }) => {
   const { paddingHorizontal } = useContentStyle();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, 14);
   return (
-    <View style={[styles.bar, { paddingHorizontal, paddingBottom }, style]}>
+    <Bar style={[styles.bar, { paddingHorizontal, paddingBottom }, style]}>
       {children}
-    </View>
+    </Bar>
   );
 };
 

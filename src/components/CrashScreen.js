@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StatusBar } from 'react-native';
 import EmptyState from './EmptyState';
 import Screen from './Screen';
 import ScreenScrollView from './ScreenScrollView';
@@ -8,6 +9,7 @@ const CrashScreen = ({ resetErrorBoundary }) => {
   const { t } = useTranslation();
   return (
     <Screen>
+      <StatusBar barStyle="default" />
       <ScreenScrollView>
         <EmptyState
           icon="bandage-outline"

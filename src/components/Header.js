@@ -6,10 +6,8 @@ import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { GAP, GUTTER, RADII, SHADOWS, createStylesHook } from '../theme';
 import AppText from './AppText';
+import Bar from './Bar';
 import IconButton from './IconButton';
-
-// The header does not scroll, so its text stops growing before the body's does.
-const MAX_HEADER_FONT_SCALE = 1.4;
 
 const BackButton = () => {
   const { t } = useTranslation();
@@ -42,7 +40,7 @@ const Header = ({
   const isLargeText = useIsLargeText();
   const verticalPadding = isShort || isLargeText ? 8 : 16;
   return (
-    <View
+    <Bar
       style={[
         styles.header,
         isShort && styles.sideBySide,
@@ -61,16 +59,16 @@ const Header = ({
             <AppText
               role="heading"
               variant={titleVariant}
+              numberOfLines={3}
               color="onPrimary"
-              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
             >
               {title}
             </AppText>
             {subtitle ? (
               <AppText
                 variant="detail"
+                numberOfLines={3}
                 color="onPrimaryMuted"
-                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
               >
                 {subtitle}
               </AppText>
@@ -80,7 +78,7 @@ const Header = ({
         {actions}
       </View>
       {children && <View style={isShort && styles.flexible}>{children}</View>}
-    </View>
+    </Bar>
   );
 };
 

@@ -32,20 +32,12 @@ const SpottedLeaf = ({ fill, spotFill }) => (
   </>
 );
 
-const Fruit = ({ fill }) => (
-  <>
-    <Path d="M60 32c-27-11-35 26-8 40q8 4 16 0c27-14 19-51-8-40z" fill={fill} />
-    <Path d="M62 25c2-9 11-12 20-10-2 9-11 13-20 10z" fill={fill} />
-    <Path d="M60 33q0-9-5-15M66 39q8 13 1 26" fill="none" />
-  </>
-);
-
-const DRAWINGS = { insect: Beetle, disease: SpottedLeaf, crop: Fruit };
+const DRAWINGS = { insect: Beetle, disease: SpottedLeaf };
 
 /** A line drawing of `kind` that fills its parent, in place of a missing image. */
 const KindIllustration = ({ kind }) => {
   const colors = useColors();
-  const Drawing = DRAWINGS[kind] ?? Fruit;
+  const Drawing = DRAWINGS[kind] ?? SpottedLeaf;
   return (
     <View aria-hidden testID="image-placeholder" style={styles.container}>
       <Svg viewBox="0 0 120 90" style={styles.drawing}>

@@ -4,16 +4,19 @@ import { useImageFile } from '../hooks/useMediaFile';
 import { useServices } from '../hooks/useServices';
 import { RADII, createStylesHook } from '../theme';
 import AppText from './AppText';
+import CropIllustration from './CropIllustration';
 import KindIllustration from './KindIllustration';
 
 /**
  * The image `mediaKey` from the cache, or an illustration of `kind` ("crop",
- * "insect" or "disease") while it is missing. `style` gives its dimensions.
+ * "insect" or "disease") while it is missing. `cropName` picks the fruit, and
+ * `style` gives its dimensions.
  */
 const MediaImage = ({
   mediaKey,
   size = 'thumbnail',
   kind,
+  cropName,
   label,
   style,
   children,
@@ -23,6 +26,12 @@ const MediaImage = ({
   const { device, mediaCache } = useServices();
   const { uri, isLoading } = useImageFile(mediaKey, size);
   const needsConnection = Boolean(mediaKey) && !uri && !isLoading;
+  const illustration =
+    kind === 'crop' ? (
+      <CropIllustration cropName={cropName} />
+    ) : (
+      <KindIllustration kind={kind} />
+    );
   return (
     <View style={[styles.frame, style]}>
       {uri ? (
@@ -35,7 +44,7 @@ const MediaImage = ({
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        <KindIllustration kind={kind} />
+        illustration
       )}
       {needsConnection && size === 'display' && (
         <AppText variant="detail" isCentered style={styles.message}>

@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 import { Animated, KeyboardAvoidingView, Modal, Pressable } from 'react-native';
 import { useReducedMotion } from '../hooks/useReducedMotion';
-import { createStylesHook } from '../theme';
+import { MAX_FONT_SCALE, createStylesHook } from '../theme';
+import { MaxFontScaleContext } from './Bar';
 
 const ENTRANCE_DURATION_MS = 160;
 const ENTRANCE_OFFSET = 32;
@@ -53,7 +54,9 @@ const Overlay = ({ label, onClose, containerStyle, panelStyle, children }) => {
             onAccessibilityEscape={onClose}
             style={[styles.panel, panelStyle, { transform: [{ translateY }] }]}
           >
-            {children}
+            <MaxFontScaleContext value={MAX_FONT_SCALE}>
+              {children}
+            </MaxFontScaleContext>
           </Animated.View>
         </Animated.View>
       </KeyboardAvoidingView>

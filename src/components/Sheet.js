@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GAP, GUTTER, RADII } from '../theme';
 import AppText from './AppText';
+import Bar from './Bar';
 import IconButton from './IconButton';
 import Overlay from './Overlay';
 
@@ -23,9 +24,9 @@ const Sheet = ({ title, subtitle, onClose, hasOwnList, footer, children }) => {
         { paddingBottom: Math.max(insets.bottom, 16) },
       ]}
     >
-      <View style={styles.heading}>
+      <Bar style={styles.heading}>
         <View style={styles.titles}>
-          <AppText role="heading" variant="title" maxFontSizeMultiplier={1.4}>
+          <AppText role="heading" variant="title">
             {title}
           </AppText>
           {subtitle ? (
@@ -40,7 +41,7 @@ const Sheet = ({ title, subtitle, onClose, hasOwnList, footer, children }) => {
           label={t('actions.close')}
           onPress={onClose}
         />
-      </View>
+      </Bar>
       {hasOwnList ? (
         children
       ) : (
@@ -52,7 +53,7 @@ const Sheet = ({ title, subtitle, onClose, hasOwnList, footer, children }) => {
           {children}
         </ScrollView>
       )}
-      {footer && <View style={styles.content}>{footer}</View>}
+      {footer && <Bar style={styles.content}>{footer}</Bar>}
     </Overlay>
   );
 };

@@ -2,6 +2,8 @@ export const GUTTER = 20;
 export const GAP = 12;
 export const TOUCH_TARGET = 44;
 export const MAX_CONTENT_WIDTH = 720;
+export const MAX_FONT_SCALE = 2;
+export const MAX_BAR_FONT_SCALE = 1.4;
 
 export const RADII = {
   control: 12,

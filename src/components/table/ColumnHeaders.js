@@ -31,12 +31,7 @@ const ColumnHeader = ({ column, sort, onSort, onExplain, style }) => {
         style,
       ]}
     >
-      <AppText
-        variant="badge"
-        color={color}
-        maxFontSizeMultiplier={1.6}
-        style={styles.title}
-      >
+      <AppText variant="badge" color={color} style={styles.title}>
         {column.title}
       </AppText>
       <Icon name={SORT_ICONS[direction]} size={14} color={color} />

@@ -1,10 +1,11 @@
 import { useMemo, useState } from 'react';
-import { Animated, SectionList, View, useWindowDimensions } from 'react-native';
+import { Animated, SectionList, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getNextSort } from '../../domain/sorting';
 import { sortRows } from '../../domain/tables';
 import { GUTTER, createStylesHook } from '../../theme';
 import AppText from '../AppText';
+import Bar from '../Bar';
 import ColumnHeaders from './ColumnHeaders';
 import { getTableLayout } from './layout';
 import SectionTitle from './SectionTitle';
@@ -79,7 +80,7 @@ const DataTable = ({
   const renderSectionHeader = ({
     section: { key, title, icon, rows, data },
   }) => (
-    <View style={styles.sectionHeader}>
+    <Bar style={styles.sectionHeader}>
       {title &&
         renderPinned(
           <SectionTitle
@@ -103,7 +104,7 @@ const DataTable = ({
           onExplain={onExplain}
         />
       )}
-    </View>
+    </Bar>
   );
 
   const renderSectionFooter = ({ section: { key, rows, emptyMessage } }) =>

@@ -14,12 +14,7 @@ const SectionTitle = ({ icon, title, rowCount, isCollapsed, onToggle }) => (
     style={styles.row}
   >
     <Icon name={icon} />
-    <AppText
-      variant="heading"
-      color="action"
-      maxFontSizeMultiplier={1.4}
-      style={styles.title}
-    >
+    <AppText variant="heading" color="action" style={styles.title}>
       {title}
     </AppText>
     <Badge label={rowCount} />

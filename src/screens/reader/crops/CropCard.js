@@ -24,7 +24,12 @@ const CropCard = ({ crop, width, isLastUsed, onPress }) => {
         onPress={onPress}
         style={styles.button}
       >
-        <MediaImage mediaKey={crop.imageKey} kind="crop" style={styles.image}>
+        <MediaImage
+          mediaKey={crop.imageKey}
+          kind="crop"
+          cropName={crop.name}
+          style={styles.image}
+        >
           {isLastUsed && (
             <Badge label={t('crops.lastUsed')} style={styles.badge} />
           )}
@@ -50,9 +55,9 @@ const useStyles = createStylesHook(colors => ({
   button: { flexGrow: 1, padding: 8 },
   image: { aspectRatio: 4 / 3 },
   badge: { position: 'absolute', top: 6, left: 6 },
-  text: { paddingTop: 8, paddingBottom: 3, paddingLeft: 5, paddingRight: 28 },
-  count: { marginTop: 1 },
-  download: { position: 'absolute', right: 0, bottom: 6 },
+  text: { paddingTop: 8, paddingBottom: 3, paddingHorizontal: 5 },
+  count: { marginTop: 4, marginRight: 28 },
+  download: { position: 'absolute', right: 0, bottom: 0 },
 }));
 
 export default CropCard;

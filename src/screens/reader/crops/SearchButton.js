@@ -15,11 +15,7 @@ const SearchButton = ({ onPress }) => {
       style={styles.button}
     >
       <Icon name="search" color="onPrimary" />
-      <AppText
-        color="onPrimaryMuted"
-        maxFontSizeMultiplier={1.4}
-        style={styles.text}
-      >
+      <AppText color="onPrimaryMuted" style={styles.text}>
         {t('crops.searchHint')}
       </AppText>
     </Touchable>

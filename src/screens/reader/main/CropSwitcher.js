@@ -14,11 +14,16 @@ const CropSwitcher = ({ crop, onPress }) => {
       onPress={onPress}
       style={styles.button}
     >
-      <MediaImage mediaKey={crop.imageKey} kind="crop" style={styles.image} />
+      <MediaImage
+        mediaKey={crop.imageKey}
+        kind="crop"
+        cropName={crop.name}
+        style={styles.image}
+      />
       <AppText
         variant="title"
+        numberOfLines={2}
         color="onPrimary"
-        maxFontSizeMultiplier={1.4}
         style={styles.name}
       >
         {crop.name}

@@ -17,9 +17,6 @@ import { RADII, TOUCH_TARGET, createStylesHook } from '../../../theme';
 
 const MIN_HEIGHT_FOR_ICONS = 640;
 
-// The panel does not scroll, so its text stops growing before the tiles' does.
-const MAX_PANEL_FONT_SCALE = 1.4;
-
 const DESTINATIONS = [DETAIL_LINK, ...TABLE_LINKS];
 
 /** The selected pest, with the buttons that lead to its pages and tables. */
@@ -39,8 +36,8 @@ const PestPanel = ({ pest }) => {
         <View style={styles.names}>
           <AppText
             role="heading"
+            numberOfLines={2}
             variant={isCompact ? 'item' : 'heading'}
-            maxFontSizeMultiplier={MAX_PANEL_FONT_SCALE}
           >
             {pest.name}
           </AppText>
@@ -68,12 +65,7 @@ const PestPanel = ({ pest }) => {
               style={[styles.destination, index === 0 && styles.primary]}
             >
               {!isCompact && <Icon name={icon} size={22} color={color} />}
-              <AppText
-                variant="badge"
-                color={color}
-                isCentered
-                maxFontSizeMultiplier={MAX_PANEL_FONT_SCALE}
-              >
+              <AppText variant="badge" color={color} isCentered>
                 {t(textKey)}
               </AppText>
             </Touchable>
@@ -89,7 +81,7 @@ const useStyles = createStylesHook(colors => ({
   flexible: { flex: 1 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   names: { flex: 1 },
-  finder: { maxWidth: '50%' },
+  finder: { maxWidth: '55%' },
   destinations: { flexDirection: 'row', gap: 8 },
   destination: {
     flex: 1,

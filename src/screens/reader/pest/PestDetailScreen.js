@@ -31,12 +31,7 @@ const PestDetailScreen = ({ route }) => {
   const subtitle = (
     <>
       {pest.scientificName ? (
-        <AppText
-          variant="detail"
-          color="onPrimaryMuted"
-          isItalic
-          maxFontSizeMultiplier={1.4}
-        >
+        <AppText variant="detail" color="onPrimaryMuted" isItalic>
           {pest.scientificName} ·{' '}
         </AppText>
       ) : null}

@@ -1,17 +1,18 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
+import Bar from '../../../components/Bar';
 import Icon from '../../../components/Icon';
 
 /** The frozen column's name, with a chevron if the row leads to another screen. */
 const NameCell = ({ name, hasChevron }) => (
-  <View style={styles.cell}>
+  <Bar style={styles.cell}>
     <AppText variant="label" style={styles.name}>
       {name}
     </AppText>
     {hasChevron && (
       <Icon name="chevron-forward" size={15} style={styles.chevron} />
     )}
-  </View>
+  </Bar>
 );
 
 const styles = StyleSheet.create({

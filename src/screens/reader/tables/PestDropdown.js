@@ -24,7 +24,6 @@ const PestDropdown = ({ pest }) => {
           variant="badge"
           color="onPrimary"
           numberOfLines={3}
-          maxFontSizeMultiplier={1.4}
           style={styles.name}
         >
           {pest.name}
