@@ -42,6 +42,8 @@ const getReaderRank = group => {
 
 const toReaderChange = group => ({
   ...group,
+  // The section names the crop.
+  title: group.title.slice(0, group.title.length - group.cropIds.length),
   details: group.details.filter(
     ({ field }) => !EDITOR_ONLY_FIELDS.includes(field),
   ),

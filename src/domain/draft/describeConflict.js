@@ -24,6 +24,9 @@ export const describeConflict = (conflict, bundle) => {
       ? 'editOfDeleted'
       : conflict.type;
 
+  const isShown = field =>
+    field !== 'cropId' || currentRow.cropId !== after.cropId;
+
   const describeHeldEdit = change => ({
     table: change.table,
     title: getRowTitle(change.table, change.after, comparison),
@@ -38,7 +41,12 @@ export const describeConflict = (conflict, bundle) => {
     title: row ? getRowTitle(table, row, comparison) : [],
     clashes:
       type === 'bothEdited'
-        ? getFieldDetails(currentRow, after, getCropName, fields)
+        ? getFieldDetails(
+            currentRow,
+            after,
+            getCropName,
+            fields.filter(isShown),
+          )
         : [],
     heldEdits: type === 'editOfDeleted' ? changes.map(describeHeldEdit) : [],
     otherDetails:

@@ -1,5 +1,9 @@
 import { applyHeldEdit, discardHeldEdit } from '../../domain/draft/conflicts';
-import { EMPTY_DRAFT } from '../../domain/draft/draft';
+import {
+  EMPTY_DRAFT,
+  getDraftChanges,
+  replaceChanges,
+} from '../../domain/draft/draft';
 import { applyEditsToDraft } from '../../domain/draft/editDraft';
 import { undoChanges, undoImport } from '../../domain/draft/undo';
 import { selectPublishedBundle } from '../bundle/selectors';
@@ -42,3 +46,9 @@ export const storeRebasedDraft = () => (dispatch, getState) => {
     dispatch(updateDraft(draft => draft));
   }
 };
+
+/** Reverses `dropHeldEdit`. */
+export const reopenConflict = conflict =>
+  updateDraft((draft, published) =>
+    replaceChanges(draft, published, getDraftChanges(draft), [conflict]),
+  );

@@ -35,9 +35,7 @@ test('a publish over the socket shows a longer PHI with the note', async () => {
   await press(CARD_NAME);
   expect(await screen.findByText('New Phosmet label')).toBeOnTheScreen();
   expect(
-    screen.getByLabelText(
-      'Phosmet 70 W · Peach. PHI was 14 days, now 21 days, longer',
-    ),
+    screen.getByLabelText('Phosmet 70 W. PHI was 14 days, now 21 days, longer'),
   ).toBeOnTheScreen();
 });
 

@@ -1,3 +1,4 @@
+import isDeepEqual from 'fast-deep-equal';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -13,9 +14,11 @@ import {
 import MediaImage from '../../../components/MediaImage';
 import SectionCard from '../../../components/SectionCard';
 import { describeConflict } from '../../../domain/draft/describeConflict';
+import { useToast } from '../../../hooks/useToast';
 import {
   dropHeldEdit,
   keepHeldEdit,
+  reopenConflict,
   selectDraftBundle,
 } from '../../../store/draft';
 import ConflictSide from './ConflictSide';
@@ -47,7 +50,13 @@ const ClashValue = ({ detail, side }) => {
   if (value && detail.field === 'audioKey') {
     return <AudioClip audioKey={value} />;
   }
-  return <DetailLine line={{ label, after: text }} />;
+  // A unit's equal values are shown too, since the choice is of the whole unit.
+  const isEqual = isDeepEqual(detail.before, detail.after);
+  return (
+    <DetailLine
+      line={isEqual ? { label: `${label} ${text}` } : { label, after: text }}
+    />
+  );
 };
 
 const ClashValues = ({ clashes, side }) =>
@@ -84,9 +93,20 @@ const HeldEdits = ({ heldEdits }) => {
 const ConflictCard = ({ conflict }) => {
   const { t } = useTranslation('editor');
   const dispatch = useDispatch();
+  const showToast = useToast();
   const { type, title, clashes, heldEdits, otherDetails, blockingProducts } =
     describeConflict(conflict, useSelector(selectDraftBundle));
   const translate = key => t(`publish.conflict.${type}.${key}`);
+
+  const dropEdit = () => {
+    dispatch(dropHeldEdit(conflict));
+    showToast({
+      message: t('publish.conflict.dropped'),
+      actionLabel: t('common:actions.undo'),
+      onAction: () => dispatch(reopenConflict(conflict)),
+    });
+  };
+
   return (
     <SectionCard icon="git-compare-outline" title={formatTitle(title)}>
       <AppText variant="value" color="textSecondary">
@@ -95,7 +115,7 @@ const ConflictCard = ({ conflict }) => {
       <ConflictSide
         heading={translate('otherHeading')}
         actionLabel={translate('keepOther')}
-        onChoose={() => dispatch(dropHeldEdit(conflict))}
+        onChoose={dropEdit}
       >
         <ClashValues clashes={clashes} side="before" />
         <Details details={otherDetails} />

@@ -82,17 +82,19 @@ const DraftReview = ({ request, undo }) => {
   const header = (
     <View style={styles.header}>
       <VersionCard version={request.nextVersion} changes={changes} />
-      <TextField
-        label={t('publish.note')}
-        placeholder={t('publish.notePlaceholder')}
-        value={notes.text}
-        onChangeText={notes.changeText}
-        onBlur={notes.saveText}
-        readOnly={isBusy}
-        maxLength={MAX_TEXT_LENGTH}
-        multiline
-        inputStyle={styles.note}
-      />
+      {conflicts.length === 0 && (
+        <TextField
+          label={t('publish.note')}
+          placeholder={t('publish.notePlaceholder')}
+          value={notes.text}
+          onChangeText={notes.changeText}
+          onBlur={notes.saveText}
+          readOnly={isBusy}
+          maxLength={MAX_TEXT_LENGTH}
+          multiline
+          inputStyle={styles.note}
+        />
+      )}
       {lastImport && !isBusy && (
         <Notice
           icon="document-text-outline"

@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useStore } from 'react-redux';
 import { diffBundles, toEdit } from '../../../domain/diff/rowChanges';
@@ -20,6 +20,9 @@ export const useDraftUndo = () => {
   const { getState } = useStore();
   const { confirm } = useDialog();
   const showToast = useToast();
+
+  // A toast's action ends with the screen: leaving it deletes the files of dropped edits.
+  useEffect(() => () => showToast(null), [showToast]);
 
   const undoChange = useCallback(
     change => {

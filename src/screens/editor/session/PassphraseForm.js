@@ -18,7 +18,12 @@ const PassphraseForm = ({ submitLabel, onUnlock }) => {
   const [isChecking, setIsChecking] = useState(false);
   const [error, setError] = useState(null);
   const canSubmit = isOnline && !isChecking && passphrase.trim() !== '';
-  const isWrong = error?.status === 401;
+  const isWrong = isOnline && error?.status === 401;
+
+  const changePassphrase = text => {
+    setPassphrase(text);
+    setError(isWrong ? null : error);
+  };
 
   const submitPassphrase = async () => {
     if (!canSubmit) {
@@ -41,7 +46,7 @@ const PassphraseForm = ({ submitLabel, onUnlock }) => {
       <TextField
         label={t('session.passphrase')}
         value={passphrase}
-        onChangeText={setPassphrase}
+        onChangeText={changePassphrase}
         onSubmitEditing={submitPassphrase}
         error={isWrong ? t('session.wrong') : undefined}
         secureTextEntry={!isVisible}
