@@ -12,7 +12,7 @@ import {
 } from '../../../src/store/persistence';
 import { selectWhatChanged } from '../../../src/store/whatChanged';
 import { createFakeStorage } from '../../fakes/storage';
-import storedDraft from '../../fixtures/storedDraftV1.json';
+import storedDraft from '../../fixtures/stored/draft-1.json';
 import {
   editProduct,
   getDraftProduct,
