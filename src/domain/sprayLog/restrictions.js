@@ -11,12 +11,12 @@ export const getLongerAmount = (first, second) =>
   first === null || second === null ? first ?? second : Math.max(first, second);
 
 /** Returns the interval's number as recorded, before any revision. */
-export const getEnteredAmount = interval =>
-  interval.labelAmount ?? interval.amount;
+export const getEnteredAmount = ({ amount, labelAmount = null }) =>
+  getLongerAmount(amount, labelAmount);
 
 /**
  * Returns the `{ amount, unit, note }` in force for a recorded interval. The
- * label's number settles a note or an unknown; a revision can only lengthen.
+ * label's number settles a note or an unknown, and the longest number applies.
  */
 export const resolveInterval = interval => {
   const { labelAmount, note, revision, unit } = interval;
@@ -33,8 +33,8 @@ export const resolveInterval = interval => {
 
 /** A number from a revision does not settle an interval that was unknown. */
 export const needsLabelAmount = interval =>
-  getEnteredAmount(interval) === null ||
-  !isIntervalCertain(resolveInterval(interval));
+  interval.labelAmount === undefined &&
+  (!isIntervalCertain(interval) || Boolean(interval.revision?.note));
 
 // Intervals are elapsed time, so a daylight saving change never shortens one.
 const addHours = (timestamp, hours) =>
@@ -50,6 +50,7 @@ const toDirections = product => ({
 });
 
 const isLengthened = interval =>
+  interval.revision !== undefined &&
   resolveInterval(interval).amount !== getEnteredAmount(interval);
 
 const getRecordRestrictions = memoizeWeakly(record => {

@@ -107,6 +107,14 @@ test.each([
   ).toEqual(expected);
 });
 
+test('a number from the label never shortens the catalog’s', () => {
+  const rei = { amount: 96, unit: 'hours', note: 'Thinning', labelAmount: 4 };
+
+  expect(
+    getBlockStatus([createProductRecord({ rei })], SPRAY_END).entry,
+  ).toEqual(createWaiting('2026-06-14T15:00:00-04:00'));
+});
+
 test('harvest is clear only if every interval is known and has elapsed', () => {
   const amount = fc.option(fc.nat(30));
   const note = fc.option(fc.constant('See label'), { freq: 2 });

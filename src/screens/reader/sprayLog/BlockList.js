@@ -41,6 +41,7 @@ const BlockCard = ({ block, lastRecord, status }) => {
         leading={
           <MediaImage
             kind="crop"
+            cropName={block.cropName}
             mediaKey={crop?.imageKey}
             style={styles.image}
           />

@@ -7,6 +7,8 @@ import { formatDateTime } from '../../../i18n/format';
 import { GAP, RADII, useColors } from '../../../theme';
 import { useSprayLogText } from './useSprayLogText';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 const APPEARANCES = {
   entry: {
     clear: { tone: 'success', icon: 'walk' },
@@ -25,7 +27,10 @@ const describeRestriction = (t, activity, { state, until }) => {
   if (until === null) {
     return [title];
   }
-  const time = formatDateTime(roundUpToMinute(until));
+  const time = formatDateTime(roundUpToMinute(until)).replace(
+    / (?=[AP]M$)/,
+    NO_BREAK_SPACE,
+  );
   return [title, state === 'unknown' ? t('status.atLeast', { time }) : time];
 };
 

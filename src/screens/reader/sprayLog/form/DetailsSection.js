@@ -80,7 +80,7 @@ const DetailsSection = () => {
       <FormTextField
         name="notes"
         label={t('form.notes')}
-        placeholder={t('form.notesPlaceholder')}
+        hint={t('form.notesHint')}
         multiline
         rules={textRules}
       />
