@@ -10,10 +10,13 @@ const AppText = ({
   isItalic,
   isCentered,
   style,
+  'aria-live': liveRegion,
   ...props
 }) => (
   <Text
     maxFontSizeMultiplier={useContext(MaxFontScaleContext)}
+    // The native Text ignores aria-live.
+    accessibilityLiveRegion={liveRegion}
     {...props}
     style={[
       styles[variant],

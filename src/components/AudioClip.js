@@ -33,7 +33,8 @@ const ScrubBar = ({ elapsedSeconds, totalSeconds, onSeek }) => {
     <>
       <View
         accessible
-        role="slider"
+        // iOS gives role="slider" no adjustable trait, so VoiceOver could not step it.
+        accessibilityRole="adjustable"
         aria-label={t('audio.position')}
         aria-valuemin={0}
         aria-valuemax={Math.round(totalSeconds)}

@@ -11,7 +11,8 @@ const SwitchRow = ({ label, hint, icon, value, onChange }) => {
       subtitle={hint}
       trailing={
         <Switch
-          aria-label={label}
+          // The native Switch ignores aria-label.
+          accessibilityLabel={label}
           value={value}
           onValueChange={onChange}
           hitSlop={8}

@@ -36,7 +36,8 @@ const ViewerImage = ({ image, style }) => {
       )}
       {isLoading && (
         <ActivityIndicator
-          aria-label={t('loading')}
+          accessible
+          accessibilityLabel={t('loading')}
           size="large"
           color={PHOTO_COLORS.text}
         />
@@ -91,6 +92,9 @@ const GalleryViewer = ({ images, index, onIndexChange, onClose }) => {
 
   return (
     <Modal
+      // An opaque modal takes the app's views off screen on iOS, which stops their
+      // safe area insets from following a rotation.
+      transparent
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={MODAL_ORIENTATIONS}

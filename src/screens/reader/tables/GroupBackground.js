@@ -1,9 +1,18 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, Pattern, Rect } from 'react-native-svg';
+import Svg, { Defs, Pattern, Polygon, Rect } from 'react-native-svg';
 import { UNKNOWN_GROUP_COLOR, getGroupTint, useColors } from '../../../theme';
 
 const EDGE_WIDTH = 7;
-const STRIPE_WIDTH = 8;
+const STRIPE_WIDTH = 11;
+
+// iOS ignores `patternTransform`, so each stripe is slanted by its own points.
+const getStripePoints = (index, period) => {
+  const left = index * STRIPE_WIDTH;
+  const right = left + STRIPE_WIDTH;
+  return `${left},0 ${right},0 ${right - period},${period} ${
+    left - period
+  },${period}`;
+};
 
 const StripedFill = ({ colors, width }) => {
   // Equal colors make an equal pattern, so rows may share the id.
@@ -17,14 +26,11 @@ const StripedFill = ({ colors, width }) => {
           width={period}
           height={period}
           patternUnits="userSpaceOnUse"
-          patternTransform="rotate(45)"
         >
-          {colors.map((color, index) => (
-            <Rect
+          {[...colors, ...colors].map((color, index) => (
+            <Polygon
               key={index}
-              x={index * STRIPE_WIDTH}
-              width={STRIPE_WIDTH}
-              height={period}
+              points={getStripePoints(index, period)}
               fill={color}
             />
           ))}
