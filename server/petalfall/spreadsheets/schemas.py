@@ -158,6 +158,7 @@ class Choice(ApiModel):
     id: str = Field(description="`new` adds a row; another id names a row or a value.")
     label: str
     product: Row | None = Field(default=None, description="The product that would be updated.")
+    pest_names: list[str] = Field(default=[], description="The pests that `product` is listed for.")
 
 
 class Question(ApiModel):

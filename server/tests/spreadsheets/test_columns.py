@@ -84,6 +84,15 @@ def test_lets_only_the_editor_choose_between_the_phi_columns_of_two_crops():
     assert import_file(content, columns={2: "phi"}, **CHOICES).products[0]["phiDays"] == 45
 
 
+def test_takes_no_crop_column_for_the_phi_of_another_crop():
+    content = "Product,PHI (days),\n,Apple,Grape\nAlpha,0,45\n"
+    assert import_file(content, **CHOICES).error_codes == ["competing_columns"]
+
+
+def test_takes_no_crop_column_for_a_pest():
+    assert get_fields("Product,Apples,Blueberry\nAlpha,0,3\n") == ["product", None, None]
+
+
 def test_takes_the_lowest_rating_of_the_life_stages():
     content = "Product,AI,Efficacy on nymphs,Efficacy on adults\nAlpha,alphathrin,Excellent,Fair\n"
     assert import_file(content, **CHOICES).get_ratings() == {("Leafhopper", "alphathrin"): 2}

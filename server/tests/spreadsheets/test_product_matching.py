@@ -54,6 +54,10 @@ def test_changes_nothing_until_a_new_rate_is_answered():
     assert result.changes == []
 
 
+def test_names_the_pests_that_a_replaced_rate_applies_to():
+    assert update_captan(NEW_RATE).questions[0].choices[0].pest_names == ["Brown rot"]
+
+
 def test_replaces_the_rate_on_request():
     (change,) = import_answering("wdg", NEW_RATE, tables=create_tables()).changes
     assert change.after == change.before | {"rateText": "3 lb"}

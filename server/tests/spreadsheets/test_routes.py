@@ -1,9 +1,14 @@
 import base64
+import json
+import re
+from pathlib import Path
 
 import pytest
 
+from petalfall.spreadsheets.problems import MESSAGES
 from tests.support.bundles import create_bundle
 
+APP_TEXT_PATH = Path(__file__).parents[3] / "src/i18n/locales/en/editor/spreadsheets.json"
 CSV = b"Crop,Pest,Product,PHI\nPeach,Brown rot,Captan 80 WDG,3\n"
 
 
@@ -58,3 +63,13 @@ def test_exports_a_named_file(editor):
 def test_refuses_to_export_an_unknown_crop(editor):
     body = {"bundle": create_bundle(), "cropId": "fig", "format": "csv"}
     assert editor.post("/exports", json=body).json()["code"] == "unknown_crop"
+
+
+def test_the_app_words_every_problem_with_the_same_values():
+    texts = json.loads(APP_TEXT_PATH.read_text(encoding="utf-8"))["problems"]
+    messages = {code: text for table in MESSAGES.values() for code, text in table.items()}
+
+    def get_value_names(templates):
+        return {code: set(re.findall(r"{(\w+)}", text)) for code, text in templates.items()}
+
+    assert get_value_names(texts) == get_value_names(messages)

@@ -48,7 +48,18 @@ class ProductMatcher:
         self, question_type: QuestionType, entry: Entry, crop: Row, products: list[Row]
     ) -> Row | None:
         rate = entry.values.get("rateText")
-        choices = [Choice(id=row["id"], label=row["name"], product=row) for row in products]
+        get_pests = self._context.catalog.get_product_pests
+        choices = [
+            Choice(
+                id=row["id"],
+                label=row["name"],
+                product=row,
+                pest_names=[
+                    pest["name"] for pest in get_pests(row["id"]) if pest["cropId"] == crop["id"]
+                ],
+            )
+            for row in products
+        ]
         answer = self._context.ask(
             [entry.row_number],
             (

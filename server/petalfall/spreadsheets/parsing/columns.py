@@ -27,6 +27,11 @@ NON_PEST_WORDS = re.compile(
     r"|restrictions?|stock|class|id|unnamed|column|index|applications?|sprays?|protectant"
     r"|curative|eradicant|phi|rei)\b"
 )
+# A guide's PHI table has a column per crop, whose small numbers are not ratings.
+CROP_NAMES = re.compile(
+    r"((apple|pear|peach|nectarine|plum|prune|apricot|cherr|grape|muscadine|fig|pecan|citrus"
+    r"|\w+berr|bramble|stone fruit|pome fruit)(y|ies|e?s)? ?(and )?)+"
+)
 RATING_WORDS = re.compile(
     r"\(\d ?\W ?\d\)|\b(probable |relative )?(efficacy|effectiveness|effect|ratings?)\b"
     r"( (on|against|for|vs\.?)(?= ))?",
@@ -91,12 +96,15 @@ def create_columns(table: Table) -> list[Column]:
     ]
 
 
-def apply_header_match(column: Column, previous_column: Column | None) -> None:
+def apply_header_match(column: Column, previous_field: ColumnField | None) -> None:
     words = get_header_words(column.header)
     if match := match_header(column.header):
         column.field, column.qualifier = match
-    elif words in ("unit", "units") and previous_column and previous_column.field == "rateText":
+    elif words in ("unit", "units") and previous_field == "rateText":
         column.field = "rateUnit"
+    elif CROP_NAMES.fullmatch(words) and previous_field in DIRECTION_FIELDS:
+        # In CSV, a header that spans several crops stands above the first one only.
+        column.field, column.qualifier = previous_field, words
     # "Type" and "Category" often hold something other than the kind of pest.
     is_other_type = column.field == "kind" and "kind" not in words
     if is_other_type and not any(value.casefold() in KINDS for value in column.values):
@@ -108,6 +116,8 @@ def apply_header_match(column: Column, previous_column: Column | None) -> None:
 def is_pest_rating_column(column: Column) -> bool:
     words = get_header_words(column.header)
     if not words or NON_PEST_WORDS.search(words) or LIFE_STAGES.fullmatch(words):
+        return False
+    if CROP_NAMES.fullmatch(words):
         return False
     if column.field == "efficacy":
         return bool(LIFE_STAGES.sub("", column.qualifier).strip())
@@ -153,8 +163,10 @@ def map_columns(
     table: Table, corrections: dict[int, ColumnField | None]
 ) -> tuple[list[Column], list[Problem]]:
     columns = create_columns(table)
-    for column, previous_column in zip(columns, [None, *columns], strict=False):
-        apply_header_match(column, previous_column)
+    previous_field = None
+    for column in columns:
+        apply_header_match(column, previous_field)
+        previous_field = column.field
     detect_wide_shape(columns)
 
     problems = []

@@ -14,7 +14,6 @@ const ActionBar = ({ error, hint, ...buttonProps }) => (
         color="textSecondary"
         isCentered
         aria-live="polite"
-        maxFontSizeMultiplier={1.4}
       >
         {hint}
       </AppText>

@@ -39,7 +39,9 @@ const MappingRow = ({
             {detail}
           </AppText>
         </View>
-        <Icon name="chevron-down" size={18} />
+        <View style={styles.chevron}>
+          <Icon name="chevron-down" size={18} />
+        </View>
       </Touchable>
       {isOpen && (
         <OptionSheet
@@ -58,7 +60,6 @@ const MappingRow = ({
 const useStyles = createStylesHook(colors => ({
   row: {
     flexDirection: 'row',
-    alignItems: 'center',
     gap: 8,
     minHeight: TOUCH_TARGET,
     paddingTop: 12,
@@ -74,6 +75,7 @@ const useStyles = createStylesHook(colors => ({
     columnGap: 8,
     rowGap: 4,
   },
+  chevron: { paddingTop: 3 },
   title: { flexShrink: 1 },
 }));
 

@@ -38,7 +38,10 @@ const PreviewStep = ({ session }) => {
   const errors = problems.filter(({ severity }) => severity !== 'notice');
   const notices = problems.filter(({ severity }) => severity === 'notice');
   const leftOutCount = review.rowCount - review.importedRowCount;
-  const [tab, setTab] = useState(errors.length > 0 ? 'problems' : 'changes');
+  const hasChanges = changeGroups.length > 0;
+  const [tab, setTab] = useState(
+    errors.length > 0 && !hasChanges ? 'problems' : 'changes',
+  );
 
   const createSection = (key, data, renderRow) => ({
     key,
@@ -56,17 +59,29 @@ const PreviewStep = ({ session }) => {
         ];
   const isEmpty = sections.every(({ data }) => data.length === 0);
 
+  const formatTab = (name, { length }) =>
+    t(`spreadsheets.preview.tabs.${name}`, { total: length });
+  const tabOptions = [
+    { value: 'changes', label: formatTab('changes', changeGroups) },
+    {
+      value: 'problems',
+      label:
+        errors.length > 0
+          ? formatTab('errors', errors)
+          : formatTab('notices', notices),
+    },
+  ];
+
   const header = (
     <View style={styles.header}>
-      <PreviewSummary session={session} />
+      <PreviewSummary
+        session={session}
+        errorCount={errors.length}
+        onShowErrors={() => setTab('problems')}
+      />
       <SegmentedControl
         label={t('spreadsheets.titles.preview')}
-        options={Object.entries({ changes: changeGroups, problems }).map(
-          ([value, { length }]) => ({
-            value,
-            label: t(`spreadsheets.preview.tabs.${value}`, { total: length }),
-          }),
-        )}
+        options={tabOptions}
         value={tab}
         onChange={setTab}
       />
@@ -78,7 +93,6 @@ const PreviewStep = ({ session }) => {
     </View>
   );
 
-  const hasChanges = changeGroups.length > 0;
   return (
     <>
       <CardSectionList sections={sections} ListHeaderComponent={header} />

@@ -66,7 +66,7 @@ const ReplaceField = ({ session }) => {
   );
 };
 
-const PreviewSummary = ({ session }) => {
+const PreviewSummary = ({ session, errorCount, onShowErrors }) => {
   const { t } = useTranslation('editor');
   const { review, goToStep } = session;
   const openCount = review.questions.filter(
@@ -85,6 +85,14 @@ const PreviewSummary = ({ session }) => {
       </AppText>
       {review.changeGroups.length > 0 && (
         <ChangeCounts changes={review.changeGroups} />
+      )}
+      {errorCount > 0 && (
+        <Notice
+          tone="danger"
+          message={t('spreadsheets.preview.errorCount', { count: errorCount })}
+          actionLabel={t('spreadsheets.preview.show')}
+          onAction={onShowErrors}
+        />
       )}
       {openCount > 0 && (
         <Notice

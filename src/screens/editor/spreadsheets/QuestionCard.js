@@ -14,7 +14,11 @@ import { formatRatingStep } from './RatingsCard';
 
 const MAX_LISTED_ROWS = 4;
 
-const describeChoice = (t, { type, field }, { id, label, product }) => {
+const describeChoice = (
+  t,
+  { type, field },
+  { id, label, product, pestNames },
+) => {
   const prefix = `spreadsheets.questions.${type}`;
   if (type === 'whichValue') {
     return {
@@ -41,6 +45,7 @@ const describeChoice = (t, { type, field }, { id, label, product }) => {
             product.organic ? 'organic' : 'conventional'
           }`,
         ),
+        pests: pestNames.join(', ') || t('spreadsheets.questions.noPest'),
         phi: formatInterval(getPhi(product)),
         rei: formatInterval(getRei(product)),
       }),
