@@ -6,9 +6,12 @@ from typing import Annotated, Literal, Self, TypeVar
 
 from pydantic import BeforeValidator, Field, SecretStr, field_validator, model_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
 
 ENV_PREFIX = "PETALFALL_"
 BCRYPT_HASH_PATTERN = r"\$2[aby]\$(0[4-9]|[12]\d|3[01])\$[./A-Za-z0-9]{21}[.Oeu][./A-Za-z0-9]{31}"
+DATABASE_URL_MESSAGE = "expected sqlite:///FILE or postgresql://USER:PASSWORD@HOST/DATABASE"
 MAIL_ADDRESS_PATTERN = r"^[[:word:]+'-]+(\.[[:word:]+'-]+)*@[[:word:]-]+(\.[[:word:]-]+)*$"
 
 
@@ -30,6 +33,18 @@ class StorageSettings(BaseSettings):
 
     database_url: str = "sqlite:///data/petalfall.sqlite"
     media_directory: Path = Path("data/media")
+
+    @field_validator("database_url")
+    @classmethod
+    def check_database_url(cls, value: str) -> str:
+        try:
+            url = make_url(value)
+        except ArgumentError as error:
+            raise ValueError(DATABASE_URL_MESSAGE) from error
+        is_sqlite_file = url.drivername == "sqlite" and url.database not in (None, "", ":memory:")
+        if not is_sqlite_file and url.drivername not in ("postgresql", "postgresql+psycopg"):
+            raise ValueError(DATABASE_URL_MESSAGE)
+        return value
 
 
 class Settings(StorageSettings):

@@ -86,8 +86,10 @@ async def read_bundle_part(form: FormData) -> bytes:
 def read_media_parts(form: FormData) -> Iterator[Upload]:
     """Yield the uploads one at a time, each cut off one byte past the largest media limit."""
     for part in form.getlist("media"):
-        key = part.filename or "" if isinstance(part, UploadFile) else ""
-        if not isinstance(part, UploadFile) or not re.fullmatch(MEDIA_KEY_PATTERN, key):
+        if not isinstance(part, UploadFile):
+            raise InvalidInputError("invalid_request", "A media part needs a file name.")
+        key = part.filename or ""
+        if not re.fullmatch(MEDIA_KEY_PATTERN, key):
             message = f"The file name {key!r} of a media part does not match {MEDIA_KEY_PATTERN}."
             raise InvalidInputError("invalid_request", message)
         yield key, part.file.read(MAX_AUDIO_BYTES + 1)

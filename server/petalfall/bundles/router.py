@@ -1,4 +1,3 @@
-
 from fastapi import Request
 from fastapi.concurrency import run_in_threadpool
 

@@ -9,10 +9,11 @@ from petalfall.limits import MAX_IMAGE_BYTES, MAX_IMAGE_PIXELS
 from petalfall.media.errors import RefusedMediaError
 
 JPEG_SIGNATURE = b"\xff\xd8\xff"
+MAX_EDGE = 4096
 
 # Variant name: longest edge in pixels and size limit in bytes. Largest first.
 VARIANT_LIMITS = {
-    "full": (4096, MAX_IMAGE_BYTES),
+    "full": (MAX_EDGE, MAX_IMAGE_BYTES),
     "display": (1600, 600_000),
     "thumbnail": (480, 40_000),
 }
@@ -37,8 +38,8 @@ def decode_image(content: bytes) -> Image.Image:
         source = Image.open(BytesIO(content), formats=["JPEG"])
         if source.width * source.height > MAX_IMAGE_PIXELS:
             raise Image.DecompressionBombError
-        # The decoder scales down as it reads, which saves most of a large photo's memory.
-        divisor = max(source.size) // VARIANT_LIMITS["full"][0] or 1
+        # The decoder halves a photo above MAX_EDGE as it reads, which saves most of the memory.
+        divisor = max(source.size) // (MAX_EDGE // 2) or 1
         source.draft(None, (source.width // divisor or 1, source.height // divisor or 1))
         ImageOps.exif_transpose(source, in_place=True)
         image = convert_to_srgb(source)

@@ -79,6 +79,7 @@ def create_backup(settings: StorageSettings, archive_path: Path) -> None:
     """Write the archive. The server may be running: stored media never changes."""
     if archive_path.exists():
         raise ConflictError("archive_exists", f"{archive_path} already exists.")
+    archive_path.parent.mkdir(parents=True, exist_ok=True)
     files_directory = MediaStorage(settings.media_directory).files_directory
     with tempfile.TemporaryDirectory(dir=archive_path.parent) as directory_name:
         directory = Path(directory_name)

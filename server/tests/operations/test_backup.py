@@ -14,7 +14,7 @@ from tests.support.settings import create_settings, open_editor
 
 @pytest.fixture
 def archive(tmp_path):
-    return tmp_path / "backup.zip"
+    return tmp_path / "backups" / "backup.zip"
 
 
 @pytest.fixture

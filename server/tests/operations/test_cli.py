@@ -34,6 +34,9 @@ def test_serve_without_secrets_says_how_to_make_them(capsys):
     [
         ("PETALFALL_PASSPHRASE_HASH", "plain passphrase"),
         ("PETALFALL_TOKEN_SECRET", "tiny"),
+        ("PETALFALL_DATABASE_URL", "sqlite:///:memory:"),
+        ("PETALFALL_DATABASE_URL", "mysql://editor:secret@localhost/petalfall"),
+        ("PETALFALL_DATABASE_URL", "petalfall.sqlite"),
         ("PETALFALL_MAIL_HOST", "mail.example.org"),
         ("PETALFALL_MAIL_SENDER", "a@example.org\nBcc: b@example.org"),
     ],
