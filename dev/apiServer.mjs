@@ -13,15 +13,20 @@ export const DEV_PASSPHRASE = 'peach-blossom';
 let passphraseHash;
 
 /**
- * Starts the real server on loopback with its data in `dataDirectory`, and
+ * Starts the real server on `host` with its data in `dataDirectory`, and
  * resolves with `{ url, exit, stop }` once it answers. Port 0 picks a free one.
  */
-export const startApiServer = async ({ dataDirectory, port = 0, onLog }) => {
+export const startApiServer = async ({
+  dataDirectory,
+  host = '127.0.0.1',
+  port = 0,
+  onLog,
+}) => {
   await mkdir(dataDirectory, { recursive: true });
   passphraseHash ??= runServerCommand('hash-passphrase', DEV_PASSPHRASE).trim();
   const child = spawn(
     getPythonPath(),
-    ['-m', 'petalfall', 'serve', '--port', String(port)],
+    ['-m', 'petalfall', 'serve', '--host', host, '--port', String(port)],
     {
       cwd: SERVER_DIRECTORY,
       env: {

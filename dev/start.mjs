@@ -1,4 +1,5 @@
 // npm run dev: starts the server, Metro and the browser preview on loopback.
+// --host ADDRESS moves the server and Metro to the local network, for an iPhone.
 import { spawn } from 'node:child_process';
 import { createHash, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
@@ -19,6 +20,7 @@ const { values: options } = parseArgs({
   options: {
     empty: { type: 'boolean' },
     catalog: { type: 'string', default: SAMPLE_CATALOG_DIRECTORY },
+    host: { type: 'string', default: '127.0.0.1' },
     'api-port': { type: 'string', default: '8000' },
     'metro-port': { type: 'string', default: '8081' },
     'preview-port': { type: 'string', default: '5173' },
@@ -37,7 +39,7 @@ const getDataName = async () => {
   return `catalog-${digest.slice(0, 12)}`;
 };
 
-const startMetro = () => {
+const startMetro = apiUrl => {
   const cliPath = path.join(ROOT_DIRECTORY, 'node_modules/react-native/cli.js');
   const child = spawn(
     process.execPath,
@@ -45,12 +47,16 @@ const startMetro = () => {
       cliPath,
       'start',
       '--host',
-      '127.0.0.1',
+      options.host,
       '--port',
       options['metro-port'],
       '--no-interactive',
     ],
-    { cwd: ROOT_DIRECTORY, stdio: ['ignore', 'inherit', 'inherit'] },
+    {
+      cwd: ROOT_DIRECTORY,
+      env: { ...process.env, PETALFALL_API_URL: apiUrl },
+      stdio: ['ignore', 'inherit', 'inherit'],
+    },
   );
   cleanupSteps.push(() => child.kill());
   return once(child, 'exit');
@@ -67,13 +73,14 @@ const runServices = async () => {
       rm(dataDirectory, { recursive: true, force: true }),
     );
   }
-  const metroExit = startMetro();
   const api = await startApiServer({
     dataDirectory,
+    host: options.host,
     port: options['api-port'],
     onLog: line => console.log(`[server] ${line}`),
   });
   cleanupSteps.push(api.stop);
+  const metroExit = startMetro(api.url);
   if (!options.empty && (await fetchPublishedVersion(api.url)) === 0) {
     await publishCatalog(api.url, options.catalog);
   }
@@ -87,7 +94,7 @@ const runServices = async () => {
   console.log(`
   Preview     ${preview.url}
   API         ${api.url}
-  Metro       http://127.0.0.1:${options['metro-port']}
+  Metro       http://${options.host}:${options['metro-port']}
   Passphrase  ${DEV_PASSPHRASE}
 
   Press Ctrl-C to stop.
