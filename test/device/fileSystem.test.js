@@ -88,6 +88,11 @@ test('readBase64 returns the bytes of the file', async () => {
   expect(await fileSystem.readBase64('/cache/file')).toBe('YWJj');
 });
 
+test('writeBase64 stores the decoded bytes', async () => {
+  await fileSystem.writeBase64('/cache/file', 'UEsDBP8=');
+  expect([...files.get('/cache/file')]).toEqual([80, 75, 3, 4, 255]);
+});
+
 test('hashFile returns the SHA-256 digest', async () => {
   await fileSystem.writeText('/cache/file', 'abc');
   expect(await fileSystem.hashFile('/cache/file')).toBe(
