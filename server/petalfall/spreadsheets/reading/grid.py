@@ -42,6 +42,12 @@ def check_limit(count: int, limit: int, unit: str) -> None:
         )
 
 
+def check_expansion(size: int, limit: int) -> None:
+    if size > limit:
+        message = f"A part of the workbook expands to more than {limit // MEBIBYTE} MB."
+        raise TooLargeError("workbook_too_large", message, limit=limit)
+
+
 def check_row_count(row_count: int) -> None:
     """Refuse early, while `row_count` still includes the header and the rows above it."""
     check_limit(row_count - MAX_LEADING_ROWS, MAX_DATA_ROWS, "rows")

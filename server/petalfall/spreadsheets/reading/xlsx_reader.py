@@ -13,7 +13,7 @@ from openpyxl.cell.rich_text import CellRichText, TextBlock
 from openpyxl.reader.excel import ExcelReader
 from openpyxl.utils import range_boundaries
 
-from petalfall.errors import DomainError, InvalidInputError, TooLargeError
+from petalfall.errors import DomainError, InvalidInputError
 from petalfall.limits import MEBIBYTE
 from petalfall.spreadsheets.reading.grid import (
     MAX_CELLS,
@@ -21,15 +21,23 @@ from petalfall.spreadsheets.reading.grid import (
     MAX_LEADING_ROWS,
     Grid,
     GridRow,
+    check_expansion,
     check_limit,
 )
 from petalfall.spreadsheets.reading.xlsx_scan import SheetScan, format_superscript
 from petalfall.spreadsheets.text import clean_text, format_number
 
-# Worksheets are streamed. openpyxl holds the other parts in memory, as trees.
-MAX_STREAMED_BYTES = 100 * MEBIBYTE
-MAX_LOADED_BYTES = 16 * MEBIBYTE
-STREAMED_OR_UNREAD_PARTS = re.compile(r"xl/(worksheets|media|pivotCache|calcChain)")
+# The bound on the expanded size of the parts that each pattern matches. Worksheets are streamed,
+# shared strings are held in a list, and openpyxl loads whatever else it reads as an object tree.
+PART_LIMITS = {
+    r".": 100 * MEBIBYTE,
+    r"xl/sharedStrings": 8 * MEBIBYTE,
+    r"(?!xl/(worksheets|sharedStrings|media|drawings|comments|embeddings|pivotCache|calcChain))": (
+        MEBIBYTE
+    ),
+}
+# Shared strings and merged cells can repeat one long text in any number of cells.
+MAX_TEXT_TOTAL = 32 * MEBIBYTE
 # A quoted or escaped literal in a number format, as in `0 "days"`.
 FORMAT_LITERALS = re.compile(r'"([^"]*)"|\\(.)')
 
@@ -37,15 +45,12 @@ FORMAT_LITERALS = re.compile(r'"([^"]*)"|\\(.)')
 warnings.filterwarnings("ignore", module="openpyxl")
 
 
-def check_expanded_size(content: bytes) -> None:
+def check_part_sizes(content: bytes) -> None:
     """Check the declared sizes, beyond which `zipfile` inflates nothing."""
     with ZipFile(io.BytesIO(content)) as archive:
         parts = archive.infolist()
-    loaded_parts = [part for part in parts if not STREAMED_OR_UNREAD_PARTS.match(part.filename)]
-    for counted_parts, limit in ((parts, MAX_STREAMED_BYTES), (loaded_parts, MAX_LOADED_BYTES)):
-        if sum(part.file_size for part in counted_parts) > limit:
-            message = f"The workbook expands to more than {limit // MEBIBYTE} MB."
-            raise TooLargeError("workbook_too_large", message, limit=limit)
+    for pattern, limit in PART_LIMITS.items():
+        check_expansion(sum(p.file_size for p in parts if re.match(pattern, p.filename)), limit)
 
 
 def format_numeric_cell(value: float, number_format: str) -> str:
@@ -100,14 +105,17 @@ def read_sheet(sheet: Any, scan: SheetScan) -> Grid:
     grid = Grid([], sheet=sheet.title)
     # Some writers declare a wrong extent, which would cut off rows.
     sheet.reset_dimensions()
-    cell_count = 0
+    cell_count = text_total = 0
     for number, sheet_row in enumerate(sheet.iter_rows(), start=1):
         cells = []
         for index, cell in enumerate(sheet_row[:MAX_COLUMNS]):
             position = (number, index)
             text = ""
             if cell.value is not None:
-                text = clean_text(scan.rich_texts.get(position) or format_cell(cell))
+                text = scan.rich_texts.get(position) or format_cell(cell)
+                text_total += len(text)
+                check_expansion(text_total, MAX_TEXT_TOTAL)
+                text = clean_text(text)
                 if text and cell.font.strike:
                     grid.defects[position] = "struck_out"
             elif position in scan.formula_cells:
@@ -119,13 +127,14 @@ def read_sheet(sheet: Any, scan: SheetScan) -> Grid:
         if any(cells):
             grid.rows.append(GridRow(number, cells))
     fill_merged_ranges(grid.rows, scan.merged_ranges)
+    check_expansion(sum(len(cell) for row in grid.rows for cell in row.cells), MAX_TEXT_TOTAL)
     return grid
 
 
 def read_workbook(
     content: bytes, sheet_name: str | None, is_header: Callable[[list[str]], bool]
 ) -> Grid:
-    check_expanded_size(content)
+    check_part_sizes(content)
     reader = ExcelReader(
         io.BytesIO(content), read_only=True, data_only=True, keep_links=False, rich_text=True
     )

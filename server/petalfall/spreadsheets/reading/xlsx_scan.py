@@ -9,10 +9,12 @@ from xml.parsers import expat
 
 from openpyxl.utils import coordinate_to_tuple
 
+from petalfall.limits import MEBIBYTE
 from petalfall.spreadsheets.reading.grid import (
     MAX_CELLS,
     MAX_COLUMNS,
     MAX_DATA_ROWS,
+    check_expansion,
     check_limit,
     check_row_count,
 )
@@ -21,7 +23,9 @@ from petalfall.spreadsheets.text import SUPERSCRIPTS
 # Excel's own bounds. Formatted empty cells count toward them.
 MAX_SHEET_ROWS = 1_048_576
 MAX_SHEET_COLUMNS = 16_384
-MAX_ELEMENTS = 3 * MAX_CELLS
+MAX_ELEMENTS = 2 * MAX_CELLS
+# The text of one row, which openpyxl holds whole.
+MAX_ROW_TEXT_LENGTH = MEBIBYTE
 MAX_ROW_ELEMENTS = 8 * MAX_SHEET_COLUMNS
 
 SUPERSCRIPT_TABLE = str.maketrans("0123456789abcdefghijklmnoprstuvwxyz", SUPERSCRIPTS)
@@ -43,7 +47,7 @@ class SheetScan:
         self.merged_ranges: list[str] = []
         self.formula_cells: set[tuple[int, int]] = set()
         self.rich_texts: dict[tuple[int, int], str] = {}
-        self._element_count = self._row_element_count = 0
+        self._element_count = self._row_element_count = self._row_text_length = 0
         self._filled_row_count = self._last_filled_row = 0
         self._row_number = self._column_number = 0
         self._cell: dict[str, str] = {}
@@ -62,7 +66,7 @@ class SheetScan:
 
     def _start_row(self, attributes: dict[str, str]) -> None:
         self._row_number = int(attributes.get("r", self._row_number + 1))
-        self._column_number = self._row_element_count = 0
+        self._column_number = self._row_element_count = self._row_text_length = 0
         if self._row_number > MAX_SHEET_ROWS:
             raise ValueError(f"Row number {self._row_number} exceeds {MAX_SHEET_ROWS}")
 
@@ -99,6 +103,8 @@ class SheetScan:
             check_limit(len(self.merged_ranges), 2 * MAX_DATA_ROWS, "cells")
 
     def _add_text(self, text: str) -> None:
+        self._row_text_length += len(text)
+        check_expansion(self._row_text_length, MAX_ROW_TEXT_LENGTH)
         if self._is_run_text:
             position = self._get_position()
             run_text = format_superscript(text) if self._is_superscript else text
