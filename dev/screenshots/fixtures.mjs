@@ -5,7 +5,7 @@ import { test as browserTest } from '../../test/browser/support/fixtures.mjs';
 import { expectNoSeriousAxeViolation } from '../../test/browser/support/page.mjs';
 import { ROOT_DIRECTORY } from '../paths.mjs';
 
-const SETTLE_DURATION_MS = 500;
+const SETTLE_DURATION_MS = 300;
 const AXE_VARIANTS = ['phone', 'dark'];
 const OUTPUT_DIRECTORY =
   process.env.SCREENSHOT_DIRECTORY ?? path.join(ROOT_DIRECTORY, 'screenshots');
@@ -49,8 +49,16 @@ export const test = browserTest.extend({
     ),
 
   /** Saves VARIANT/NAME.png, and checks the screen with axe in both themes. */
-  capture: ({ page }, provide, { project }) =>
-    provide(async name => {
+  capture: ({ page }, provide, { project }) => {
+    const mediaResponses = [];
+    page.on('request', request => {
+      if (request.url().includes('?size=')) {
+        mediaResponses.push(request.response());
+      }
+    });
+    return provide(async name => {
+      await page.waitForTimeout(SETTLE_DURATION_MS);
+      await Promise.allSettled(mediaResponses);
       await page.waitForTimeout(SETTLE_DURATION_MS);
       await page.screenshot({
         path: path.join(OUTPUT_DIRECTORY, project.name, `${name}.png`),
@@ -58,7 +66,8 @@ export const test = browserTest.extend({
       if (AXE_VARIANTS.includes(project.name)) {
         await expectNoSeriousAxeViolation(page);
       }
-    }),
+    });
+  },
 });
 
 export { expect } from '@playwright/test';

@@ -16,12 +16,12 @@ import SprayLinks from './SprayLinks';
 const LeadImage = ({ pest, images, onOpenImage }) => {
   const { t } = useTranslation('reader');
   const mediaKey = useCatalog().getPestThumbnailKey(pest);
-  const isShallow = useIsShortWindow() || !mediaKey;
+  const isShort = useIsShortWindow();
   const imageProps = {
     mediaKey,
     kind: pest.kind,
     size: 'display',
-    style: [styles.image, isShallow ? styles.shallow : styles.regular],
+    style: [styles.image, mediaKey ? styles.photo : styles.illustration],
   };
   if (images.length === 0) {
     return <MediaImage {...imageProps} />;
@@ -32,7 +32,11 @@ const LeadImage = ({ pest, images, onOpenImage }) => {
   );
   const photoCount = t('pest.photoCount', { count: images.length });
   return (
-    <Touchable aria-label={photoCount} onPress={() => onOpenImage(index)}>
+    <Touchable
+      aria-label={photoCount}
+      onPress={() => onOpenImage(index)}
+      style={isShort && styles.narrow}
+    >
       <MediaImage {...imageProps}>
         <View style={styles.photoCount}>
           <Icon name="images-outline" size={16} color="onPrimary" />
@@ -90,8 +94,9 @@ const SummaryPage = ({ pest, content, images, onOpenImage }) => {
 
 const styles = StyleSheet.create({
   image: { borderRadius: RADII.card },
-  regular: { aspectRatio: 3 / 2 },
-  shallow: { height: 170 },
+  photo: { aspectRatio: 3 / 2 },
+  illustration: { height: 150 },
+  narrow: { width: 320, alignSelf: 'center' },
   photoCount: {
     position: 'absolute',
     top: 10,

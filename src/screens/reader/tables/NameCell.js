@@ -18,7 +18,7 @@ const NameCell = ({ name, hasChevron }) => (
 const styles = StyleSheet.create({
   cell: { flexDirection: 'row', alignItems: 'center' },
   name: { flex: 1 },
-  chevron: { marginRight: -4 },
+  chevron: { marginRight: -8 },
 });
 
 export default NameCell;

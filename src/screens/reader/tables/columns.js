@@ -42,7 +42,7 @@ export const createIngredientColumns = t =>
     {
       id: 'name',
       title: t('tables.columns.ingredient'),
-      width: 162,
+      width: 165,
       describeCell: row => row.name,
       renderCell: row => <NameCell name={row.name} hasChevron />,
       renderBackground: row => <GroupBackground groups={row.groups} />,
@@ -50,14 +50,14 @@ export const createIngredientColumns = t =>
     {
       id: 'group',
       term: 'group',
-      width: 82,
+      width: 81,
       describeCell: row => formatGroups(row.groups),
       renderCell: row => <GroupBadges groups={row.groups} />,
     },
     {
       id: 'efficacy',
       term: 'efficacy',
-      width: 88,
+      width: 86,
       describeCell: row => formatRating(row.rating),
       renderCell: row => <RatingText rating={row.rating} />,
     },
