@@ -128,7 +128,7 @@ test('history and publishing', async ({
   await passphrase.open();
   await passphrase.submit();
   await pressButton(page, t('editor:home.hints.history'));
-  await page.getByText(t('editor:history.current')).waitFor();
+  await page.getByText(t('editor:history.noNote')).waitFor();
   await capture('history');
   await pressButton(page, t('editor:history.restore', { version: 1 }));
   const publishLabel = t('editor:publish.action', { version: 3 });

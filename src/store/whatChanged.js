@@ -9,6 +9,8 @@ const NOTHING_UNSEEN = {
   /** `{ id, version }` of the bundle that the reader saw before the updates. */
   seenBundle: null,
   seenRows: [],
+  /** The bundles that `seenRows` apply to: those on both sides of the last update. */
+  bundleIds: [],
   /** The notes of unseen bundles that a later one replaced, newest first. */
   earlierNotes: [],
 };
@@ -24,6 +26,12 @@ const whatChangedSlice = createSlice({
 
 export const { whatChangedDismissed } = whatChangedSlice.actions;
 export const whatChangedReducer = whatChangedSlice.reducer;
+
+// After a failed read or write, the record may have missed an update.
+const getValidRecord = (bundle, whatChanged) =>
+  whatChanged.bundleIds.includes(getBundleId(bundle))
+    ? whatChanged
+    : NOTHING_UNSEEN;
 
 const isUnseen = (bundle, { seenBundle }) =>
   seenBundle !== null && seenBundle.id !== getBundleId(bundle);
@@ -42,11 +50,11 @@ const getUnseenNotes = (bundle, whatChanged) => {
 
 /** Stores what `nextBundle` will replace. Runs before that bundle is stored. */
 export const recordUpdate = nextBundle => async (dispatch, getState) => {
-  const { bundle, whatChanged } = getState();
-  const { content } = bundle;
+  const { content } = getState().bundle;
   if (!content) {
     return;
   }
+  const whatChanged = getValidRecord(content, getState().whatChanged);
   dispatch(
     whatChangedSlice.actions.updateRecorded({
       seenBundle: whatChanged.seenBundle ?? {
@@ -54,6 +62,7 @@ export const recordUpdate = nextBundle => async (dispatch, getState) => {
         version: content.version,
       },
       seenRows: addSeenRows(whatChanged.seenRows, content, nextBundle),
+      bundleIds: [content, nextBundle].map(getBundleId),
       earlierNotes: getUnseenNotes(content, whatChanged),
     }),
   );
@@ -63,8 +72,9 @@ export const recordUpdate = nextBundle => async (dispatch, getState) => {
 /** Selects the reader's summary with `notes` and versions, or null if there is no news. */
 export const selectWhatChanged = createSelector(
   [selectPublishedBundle, state => state.whatChanged],
-  (bundle, whatChanged) => {
-    if (bundle.version === 0 || !isUnseen(bundle, whatChanged)) {
+  (bundle, storedRecord) => {
+    const whatChanged = getValidRecord(bundle, storedRecord);
+    if (!isUnseen(bundle, whatChanged)) {
       return null;
     }
     const summary = summarizeForReader(whatChanged.seenRows, bundle);

@@ -1,9 +1,9 @@
 import path from 'node:path';
-import { fetchPublishedVersion } from '../../dev/apiServer.mjs';
 import { SAMPLE_CATALOG_DIRECTORY } from '../../dev/paths.mjs';
 import { chooseFiles, getTextBox, unlockEditor } from './support/editing.mjs';
 import { expect, test as baseTest } from './support/fixtures.mjs';
 import { getVisibleText, openCrop, pressButton } from './support/page.mjs';
+import { fetchLatestBundle } from './support/publishing.mjs';
 
 const PHI_LABEL = 'Pre-harvest interval, PHI (days)';
 const PHOTO_PATH = path.join(SAMPLE_CATALOG_DIRECTORY, 'media/crop-peach.jpg');
@@ -37,11 +37,6 @@ const editProduct = async (page, productName, label, value) => {
 const publishVersion = async (page, version) => {
   await pressButton(page, `Publish version ${version}`);
   await expect(page.getByText(`Version ${version} is published`)).toBeVisible();
-};
-
-const fetchLatestBundle = async ({ apiUrl }) => {
-  const version = await fetchPublishedVersion(apiUrl);
-  return (await fetch(`${apiUrl}/bundle/${version}`)).json();
 };
 
 const findProduct = (bundle, name) =>

@@ -4,8 +4,7 @@ import {
 } from '../../domain/draft/submission';
 import { fetchBundleText } from '../../services/api/bundles';
 import { flushStorage } from '../persistence';
-import { updateDraft } from './editing';
-import { selectDraft } from './selectors';
+import { draftReplaced } from './slice';
 
 /** Returns whether the server published `submission`, whose reply never came. */
 export const checkSubmission = async (services, submission) => {
@@ -34,12 +33,12 @@ export const isSubmissionSkipped = (submission, bundle) =>
  */
 export const confirmSkippedSubmission =
   nextBundle => async (dispatch, getState, services) => {
-    const { submission } = selectDraft(getState());
+    const { submission } = getState().draft.content;
     if (
       isSubmissionSkipped(submission, nextBundle) &&
       (await checkSubmission(services, submission))
     ) {
-      dispatch(updateDraft(acceptSubmission));
+      dispatch(draftReplaced(acceptSubmission(getState().draft.content)));
       if (!(await dispatch(flushStorage('draft')))) {
         throw new Error('The accepted submission could not be stored');
       }

@@ -9,6 +9,7 @@ import {
   createPestEdits,
   patchProduct,
 } from '../../fixtures/draftActions';
+import { expectText, typeText } from '../../support/editorApp';
 import {
   createEditorSetup,
   publishProductEdit,
@@ -25,9 +26,6 @@ beforeEach(async () => {
   ({ api, device, server } = await createEditorSetup());
 });
 
-const expectText = async text =>
-  expect(await screen.findByText(text)).toBeOnTheScreen();
-
 const expectLabel = async label =>
   expect(await screen.findByLabelText(label)).toBeOnTheScreen();
 
@@ -38,7 +36,7 @@ const openEditor = async () => {
 };
 
 const submitPassphrase = async (passphrase, buttonName) => {
-  fireEvent.changeText(await screen.findByLabelText('Passphrase'), passphrase);
+  await typeText('Passphrase', passphrase);
   await press(buttonName);
 };
 
@@ -98,10 +96,7 @@ test('a shortened PHI is described with both values', async () => {
 
 test('publishing asks for the passphrase again, and sends the note', async () => {
   await openPublish(SHORTER_PHI);
-  fireEvent.changeText(
-    await screen.findByLabelText('Note for growers'),
-    'New label',
-  );
+  await typeText('Note for growers', 'New label');
   await publish();
   await expectText('Version 2 is published');
   expect(server.getLatestBundle().releaseNotes).toBe('New label');

@@ -119,6 +119,18 @@ test('with full storage the edit stays in memory, and a retry stores it', async 
   expect(getDraftProduct(await launchStore(device)).phiDays).toBe(3);
 });
 
+test('a lost bundle costs neither the draft nor a wrong list of changes', async () => {
+  publishProductEdit(server, { name: 'New' });
+  await store.dispatch(syncBundle());
+  await store.dispatch(flushStorage('draft'));
+  device.storage.rows.delete('bundle:0');
+  publishProductEdit(server, { organic: true });
+  store = await launchStore(device);
+  await store.dispatch(syncBundle());
+  expect(getDraftProduct(store)).toMatchObject({ organic: true, phiDays: 7 });
+  expect(selectWhatChanged(store.getState())).toBeNull();
+});
+
 test('an edit writes the draft alone', async () => {
   device.storage.setMany.mockClear();
   editProduct(store, { phiDays: 3 });

@@ -30,6 +30,7 @@ const PublishBar = ({ request, problemCount, onPublish }) => {
         <Notice
           tone="danger"
           title={t('publish.failed')}
+          onDismiss={refusals.length > 0 ? undefined : request.dismissOutcome}
           message={
             refusals.length > 0
               ? t('publish.refused')
@@ -38,7 +39,11 @@ const PublishBar = ({ request, problemCount, onPublish }) => {
         />
       )}
       {isRebased && problemCount === 0 && (
-        <Notice tone="warning" message={t('publish.rebased')} />
+        <Notice
+          tone="warning"
+          message={t('publish.rebased')}
+          onDismiss={request.dismissOutcome}
+        />
       )}
       {problemCount > 0 && (
         <AppText variant="detail" color="danger" isCentered aria-live="polite">

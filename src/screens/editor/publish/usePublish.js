@@ -91,6 +91,7 @@ export const usePublish = () => {
 
   return {
     cancel,
+    dismissOutcome: () => setAttempt(null),
     error,
     isRebased: Boolean(attempt?.isRebased),
     nextVersion,

@@ -39,9 +39,12 @@ const EditorSessionGate = ({ children }) => {
   }
   return (
     <StorageGate storageKey="draft" title={t('session.title')}>
-      <EditorRequestContext value={runEditorRequest}>
-        {children}
-      </EditorRequestContext>
+      {/* Over an unreadable bundle, every edit would look like one to a deleted row. */}
+      <StorageGate storageKey="bundle" title={t('session.title')}>
+        <EditorRequestContext value={runEditorRequest}>
+          {children}
+        </EditorRequestContext>
+      </StorageGate>
       {resolvers.length > 0 && (
         <Sheet
           title={t('session.heading')}
