@@ -1,3 +1,6 @@
+import { groupBy } from '../utils/collections';
+import { memoize } from '../utils/memoize';
+
 const DIGIT_RUN_WIDTH = 10;
 const NUMBER = /(?=\.?\d)(\d*)(\.\d+)?/g;
 const NON_ASCII = /[\u0080-\uffff]/;
@@ -10,41 +13,36 @@ export const foldText = text =>
     : text
   ).toLowerCase();
 
+const padNumber = (_, integer, fraction = '') =>
+  integer.padStart(DIGIT_RUN_WIDTH, '0') + fraction;
+
 /**
  * Returns a string that `<` orders alphabetically, ignoring case and reading
  * digit runs as numbers (1A, 3A, 11, M4). Blank text gives null.
  * `localeCompare` is too slow on Android's Hermes to sort a table.
  */
-export const getTextSortKey = text =>
-  text
-    ? foldText(text).replace(NUMBER, (_, integer, fraction = '') =>
-        integer.padStart(DIGIT_RUN_WIDTH, '0').concat(fraction),
-      )
-    : null;
+export const getTextSortKey = memoize(text =>
+  text ? foldText(text).replace(NUMBER, padNumber) : null,
+);
+
+const compareNumbers = (first, second) => first - second;
 
 /**
- * Returns a copy of `items` ordered by `getSortKey`. Items with a null key are
- * last in both directions, and ties keep their order.
+ * Returns a copy of `items` ordered by `getSortKey`, which gives strings or
+ * numbers. Items with a null key are last in both directions, and ties keep
+ * their order.
  */
 export const sortBy = (items, getSortKey, direction = 'ascending') => {
-  const sign = direction === 'ascending' ? 1 : -1;
-  const keyedEntries = [];
-  const unkeyedItems = [];
-  for (const item of items) {
-    const key = getSortKey(item) ?? null;
-    if (key === null) {
-      unkeyedItems.push(item);
-    } else {
-      keyedEntries.push({ item, key, index: keyedEntries.length });
-    }
+  // Sorting only the distinct keys saves most comparisons, since values repeat.
+  const itemsByKey = groupBy(items, item => getSortKey(item) ?? null);
+  const unkeyedItems = itemsByKey.get(null) ?? [];
+  itemsByKey.delete(null);
+  const keys = [...itemsByKey.keys()];
+  keys.sort(typeof keys[0] === 'string' ? undefined : compareNumbers);
+  if (direction === 'descending') {
+    keys.reverse();
   }
-  keyedEntries.sort((first, second) => {
-    if (first.key === second.key) {
-      return first.index - second.index;
-    }
-    return first.key < second.key ? -sign : sign;
-  });
-  return keyedEntries.map(entry => entry.item).concat(unkeyedItems);
+  return keys.flatMap(key => itemsByKey.get(key)).concat(unkeyedItems);
 };
 
 export const sortByName = items =>
