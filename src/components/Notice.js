@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import { RADII, TOUCH_TARGET, useColors } from '../theme';
 import AppText from './AppText';
@@ -22,6 +23,7 @@ const Notice = ({
   const { t } = useTranslation();
   const { color, tint } = TONES[tone];
   const isLargeText = useIsLargeText();
+  useAnnouncement(['warning', 'danger'].includes(tone) && (title ?? message));
   const action = onAction && (
     <Touchable onPress={onAction} style={styles.action}>
       <AppText variant="label" color={color} style={styles.actionLabel}>
