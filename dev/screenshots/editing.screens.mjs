@@ -7,7 +7,10 @@ import {
   getVisibleText,
   pressButton,
 } from '../../test/browser/support/page.mjs';
+import { SAMPLE_CATALOG_DIRECTORY } from '../paths.mjs';
 import { test as screenshotTest } from './fixtures.mjs';
+
+const SAMPLE_PHOTO_PATH = `${SAMPLE_CATALOG_DIRECTORY}/media/peach-japanese-beetle-1.jpg`;
 
 const test = screenshotTest.extend({
   openEditor: ({ page, t, openApp }, provide) =>
@@ -86,7 +89,11 @@ test('empty catalog', async ({
     mimeType: 'audio/wav',
     buffer: Buffer.from('RIFF'),
   });
+  await chooseFiles(page, t('editor:media.addImage'), SAMPLE_PHOTO_PATH);
   await capture('editor-pest-form-refused-file');
+  await pressButton(page, t('editor:media.editImage', { number: 1 }));
+  await capture('editor-photo');
+  await pressButton(page, t('actions.done'));
   await pressButton(page, t('actions.save'));
   await capture('editor-crop-needs-overview');
 });
@@ -139,9 +146,6 @@ test('pest and product forms', async ({
   await capture('editor-pest-form');
   await scrollTo('media.addImage');
   await capture('editor-pest-form-media');
-  await pressButton(page, t('editor:media.editImage', { number: 1 }));
-  await capture('editor-photo');
-  await pressButton(page, t('actions.done'));
   await pressButton(page, t('actions.delete'));
   await capture('editor-delete-pest');
   await pressButton(page, t('actions.cancel'));
@@ -185,6 +189,9 @@ test('ingredients and groups', async ({
   await capture('editor-ingredient-form');
   await scrollTo('forms.ingredient.ratePest');
   await capture('editor-ingredient-form-ratings');
-  await press('forms.ingredient.createGroup');
+  await pressButton(
+    page,
+    t('editor:forms.ingredient.createGroup', { group: 'FRAC 99' }),
+  );
   await capture('editor-group-form');
 });

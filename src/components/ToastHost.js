@@ -16,8 +16,8 @@ const MESSAGE_DURATION_MS = 4_000;
 const ACTION_DURATION_MS = 10_000;
 const BOTTOM_BAR_CLEARANCE = 92;
 
-/** Shows the latest message that `useToast` requested. */
-const ToastHost = ({ children }) => {
+/** Shows the latest `useToast` message, `rightClearance` short of the right gutter. */
+const ToastHost = ({ rightClearance = 0, children }) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState(null);
@@ -45,7 +45,10 @@ const ToastHost = ({ children }) => {
         <View
           style={[
             styles.area,
-            { bottom: insets.bottom + BOTTOM_BAR_CLEARANCE },
+            {
+              right: GUTTER + rightClearance,
+              bottom: insets.bottom + BOTTOM_BAR_CLEARANCE,
+            },
           ]}
         >
           <View
@@ -73,7 +76,6 @@ const useStyles = createStylesHook(colors => ({
   area: {
     position: 'absolute',
     left: GUTTER,
-    right: GUTTER,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },

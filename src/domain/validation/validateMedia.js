@@ -35,7 +35,7 @@ export const validateAudio = audio => {
   return audio.seconds > MAX_AUDIO_SECONDS + ENCODER_PADDING_SECONDS
     ? {
         code: 'audioTooLong',
-        seconds: Math.ceil(audio.seconds),
+        seconds: Math.max(Math.round(audio.seconds), MAX_AUDIO_SECONDS + 1),
         max: MAX_AUDIO_SECONDS,
       }
     : null;

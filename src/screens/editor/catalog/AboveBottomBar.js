@@ -5,11 +5,11 @@ import {
 } from 'react-native-safe-area-context';
 
 /** Removes the bottom inset for content above a bar that already clears it. */
-const AboveBottomBar = ({ children }) => {
+const AboveBottomBar = ({ hasBar = true, children }) => {
   const insets = useSafeAreaInsets();
   const innerInsets = useMemo(() => ({ ...insets, bottom: 0 }), [insets]);
   return (
-    <SafeAreaInsetsContext.Provider value={innerInsets}>
+    <SafeAreaInsetsContext.Provider value={hasBar ? innerInsets : insets}>
       {children}
     </SafeAreaInsetsContext.Provider>
   );

@@ -9,6 +9,7 @@ import {
 import { getPhi } from '../../../domain/intervals';
 import { useToast } from '../../../hooks/useToast';
 import { formatInterval } from '../../../i18n/format';
+import { formatProductIngredients } from './productText';
 import { useDraftEditing } from './useDraftEditing';
 
 /** Adds one of `products` to the pest, or starts a copy of it if it is another crop's. */
@@ -21,6 +22,7 @@ const AddProductSheet = ({ products, cropId, pestId, onClose }) => {
   const describeProduct = product =>
     isProductOnCrop(catalog, product, cropId)
       ? [
+          formatProductIngredients(catalog, product),
           product.rateText,
           t('lists.phi', { interval: formatInterval(getPhi(product)) }),
         ]

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import Badge from '../../../components/Badge';
-import WrapRow from '../../../components/WrapRow';
 import { KIND_ICONS } from '../../../constants/kinds';
 import { movePest } from '../../../domain/editing/reorder';
 import EditorList from './EditorList';
@@ -29,10 +28,8 @@ const CropPestList = ({ cropId, kind }) => {
     leading: (
       <RowThumbnail mediaKey={catalog.getPestThumbnailKey(pest)} kind={kind} />
     ),
-    details: !catalog.getPestContent(pest.id)?.overview && (
-      <WrapRow>
-        <Badge tone="warning" icon="warning" label={t('lists.needsOverview')} />
-      </WrapRow>
+    badges: !catalog.getPestContent(pest.id)?.overview && (
+      <Badge tone="warning" icon="warning" label={t('lists.needsOverview')} />
     ),
     onPress: () => navigation.navigate('EditorPest', { pestId: pest.id }),
     onEdit: () => navigation.navigate('PestForm', { pestId: pest.id }),

@@ -24,8 +24,8 @@ const filterRows = (rows, query) => {
 
 /**
  * A catalog level with filter, add and, given `onMove(fromIndex, toIndex)`, reorder.
- * A row is `{ key, title, subtitle, leading, trailing, details, onPress,
- * onEdit, onRemove, onDelete }`. `textKey` names the group of texts under `lists`.
+ * A row is `{ key, title, subtitle, leading, trailing, badges, control,
+ * onPress, onEdit, onRemove, onDelete }`. `textKey` names the group of texts under `lists`.
  */
 const EditorList = ({ rows, textKey, icon, header, footer, onAdd, onMove }) => {
   const { t } = useTranslation('editor', { keyPrefix: 'lists' });

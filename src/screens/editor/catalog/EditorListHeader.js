@@ -5,7 +5,6 @@ import Badge from '../../../components/Badge';
 import Button from '../../../components/Button';
 import SearchField from '../../../components/SearchField';
 import WrapRow from '../../../components/WrapRow';
-import { TOUCH_TARGET } from '../../../theme';
 
 const MIN_COUNT_FOR_FILTER = 9;
 
@@ -20,7 +19,7 @@ const EditorListHeader = ({
   const { t } = useTranslation('editor');
   return (
     <View style={styles.header}>
-      <WrapRow style={styles.titleRow}>
+      <WrapRow>
         <AppText role="heading" variant="heading" style={styles.title}>
           {title}
         </AppText>
@@ -49,7 +48,6 @@ const EditorListHeader = ({
 
 const styles = StyleSheet.create({
   header: { gap: 10 },
-  titleRow: { minHeight: TOUCH_TARGET },
   title: { flexShrink: 1 },
   reorderButton: { marginLeft: 'auto' },
 });

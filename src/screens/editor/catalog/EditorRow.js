@@ -3,31 +3,19 @@ import { StyleSheet, View } from 'react-native';
 import CardSegment from '../../../components/CardSegment';
 import IconButton from '../../../components/IconButton';
 import ListRow from '../../../components/ListRow';
+import Touchable from '../../../components/Touchable';
+import WrapRow from '../../../components/WrapRow';
 
 /** A row of `EditorList`. With `onMove(offset)` it has arrows in place of its menu. */
 const EditorRow = ({ row, isFirst, isLast, onOpenMenu, onMove }) => {
   const { t } = useTranslation('editor');
-  const {
-    title: name,
-    subtitle,
-    leading,
-    trailing = null,
-    details,
-    onPress,
-  } = row;
+  const { title: name, subtitle, leading, trailing, badges, control } = row;
   return (
     <CardSegment isFirst={isFirst} isLast={isLast} style={styles.segment}>
       <View style={styles.row}>
-        <ListRow
-          title={name}
-          subtitle={subtitle}
-          leading={onMove ? null : leading}
-          trailing={onMove ? null : trailing}
-          onPress={onMove ? undefined : onPress}
-          style={styles.content}
-        />
         {onMove ? (
           <>
+            <ListRow title={name} subtitle={subtitle} style={styles.content} />
             <IconButton
               variant="tinted"
               icon="arrow-up"
@@ -44,15 +32,30 @@ const EditorRow = ({ row, isFirst, isLast, onOpenMenu, onMove }) => {
             />
           </>
         ) : (
-          <IconButton
-            icon="ellipsis-vertical"
-            label={t('lists.moreActions', { name })}
-            onPress={onOpenMenu}
-            style={styles.menuButton}
-          />
+          <>
+            <Touchable onPress={row.onPress} style={styles.content}>
+              <ListRow
+                title={name}
+                subtitle={subtitle}
+                leading={leading}
+                trailing={trailing}
+              />
+              {badges && (
+                <WrapRow gap={6} style={styles.badges}>
+                  {badges}
+                </WrapRow>
+              )}
+            </Touchable>
+            <IconButton
+              icon="ellipsis-vertical"
+              label={t('lists.moreActions', { name })}
+              onPress={onOpenMenu}
+              style={styles.menuButton}
+            />
+          </>
         )}
       </View>
-      {!onMove && details}
+      {!onMove && control}
     </CardSegment>
   );
 };
@@ -61,6 +64,7 @@ const styles = StyleSheet.create({
   segment: { gap: 4, paddingVertical: 8 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   content: { flex: 1 },
+  badges: { marginVertical: 4 },
   menuButton: { marginRight: -10 },
 });
 

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/Button';
-import GroupBadges from '../../../components/GroupBadges';
 import OptionSheet from '../../../components/OptionSheet';
 import { setRating } from '../../../domain/editing/efficacies';
 import { movePestIngredient } from '../../../domain/editing/reorder';
@@ -11,6 +10,7 @@ import { formatRating } from '../../../i18n/format';
 import EditorList from './EditorList';
 import { getIngredientOptions } from './ingredientOptions';
 import RatingPicker from './RatingPicker';
+import StackedGroupBadges from './StackedGroupBadges';
 import { useDeletion } from './useDeletion';
 import { useDraftEditing } from './useDraftEditing';
 
@@ -36,11 +36,11 @@ const EfficacyGrid = ({ pest, header }) => {
       title: name,
       subtitle: formatRating(rating),
       trailing: (
-        <GroupBadges
+        <StackedGroupBadges
           groups={catalog.getIngredientGroups(ingredient, pest.kind)}
         />
       ),
-      details: (
+      control: (
         <RatingPicker subject={name} value={rating} onChange={changeRating} />
       ),
       onPress: () =>

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import GroupBadges from '../../../components/GroupBadges';
 import { sortByName } from '../../../domain/sorting';
 import { formatGroups } from '../../../i18n/format';
 import { selectDraftCatalog } from '../../../store/draft';
 import EditorList from './EditorList';
 import ListScreen from './ListScreen';
+import StackedGroupBadges from './StackedGroupBadges';
 import { useDeletion } from './useDeletion';
 
 const IngredientsScreen = ({ navigation }) => {
@@ -23,7 +23,7 @@ const IngredientsScreen = ({ navigation }) => {
       subtitle: `${formatGroups(groups)} · ${t('lists.productCount', {
         count,
       })}`,
-      trailing: <GroupBadges groups={groups} />,
+      trailing: <StackedGroupBadges groups={groups} />,
       onPress: () =>
         navigation.navigate('IngredientForm', { ingredientId: id }),
       onDelete: () => requestIngredientDeletion(ingredient),

@@ -1,15 +1,25 @@
+import { useSelector } from 'react-redux';
 import Header from '../../../components/Header';
 import Screen from '../../../components/Screen';
+import { selectHasUnpublishedWork } from '../../../store/draft';
 import AboveBottomBar from './AboveBottomBar';
 import PublishBar from './PublishBar';
 
-/** The frame of a catalog list. Props other than `tabs` go to the header. */
-const ListScreen = ({ tabs, children, ...headerProps }) => (
-  <Screen>
-    <Header {...headerProps}>{tabs}</Header>
-    <AboveBottomBar>{children}</AboveBottomBar>
-    <PublishBar />
-  </Screen>
-);
+/** The frame of a catalog list. Its Publish bar waits for a change, unless `isBarPinned`. */
+const ListScreen = ({
+  tabs,
+  isBarPinned = false,
+  children,
+  ...headerProps
+}) => {
+  const hasBar = useSelector(selectHasUnpublishedWork) || isBarPinned;
+  return (
+    <Screen>
+      <Header {...headerProps}>{tabs}</Header>
+      <AboveBottomBar hasBar={hasBar}>{children}</AboveBottomBar>
+      {hasBar && <PublishBar />}
+    </Screen>
+  );
+};
 
 export default ListScreen;

@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import Badge from '../../../components/Badge';
-import WrapRow from '../../../components/WrapRow';
 import { getPhi, getRei, isIntervalCertain } from '../../../domain/intervals';
 import { formatInterval } from '../../../i18n/format';
 
@@ -17,7 +15,7 @@ const ProductFacts = ({ product }) => {
   );
 
   return (
-    <WrapRow gap={6} style={styles.row}>
+    <>
       {product.rateText ? (
         <Badge label={product.rateText} />
       ) : (
@@ -28,12 +26,8 @@ const ProductFacts = ({ product }) => {
       {product.organic && (
         <Badge tone="success" icon="leaf" label={t('fields.organic')} />
       )}
-    </WrapRow>
+    </>
   );
 };
-
-const styles = StyleSheet.create({
-  row: { marginBottom: 4 },
-});
 
 export default ProductFacts;

@@ -28,7 +28,7 @@ const ProductList = ({ cropId, pest, header }) => {
     key: product.id,
     title: product.name,
     subtitle: formatProductIngredients(catalog, product),
-    details: <ProductFacts product={product} />,
+    badges: <ProductFacts product={product} />,
     onPress: () =>
       navigation.navigate('ProductForm', { productId: product.id, cropId }),
     onRemove: pest && (() => requestProductRemoval(product, pest)),

@@ -10,8 +10,6 @@ import {
   selectDraftConflictCount,
 } from '../../../store/draft';
 
-const MAX_FONT_SCALE = 1.4;
-
 const PublishBar = () => {
   const { t } = useTranslation('editor');
   const navigation = useNavigation();
@@ -22,7 +20,7 @@ const PublishBar = () => {
   return (
     <BottomBar style={styles.bar}>
       <View aria-live="polite" style={styles.text}>
-        <AppText variant="item" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <AppText variant="item">
           {hasChanges
             ? t('home.changeCount', { count: changeCount })
             : t('home.noChanges')}
@@ -30,7 +28,6 @@ const PublishBar = () => {
         <AppText
           variant="detail"
           color={conflictCount > 0 ? 'danger' : 'textSecondary'}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
           {conflictCount > 0
             ? t('home.conflictCount', { count: conflictCount })

@@ -7,6 +7,8 @@ import { formatRating } from '../../../i18n/format';
 import { RADII, TOUCH_TARGET, createStylesHook } from '../../../theme';
 
 const RATINGS = [null, ...RATING_SYMBOLS.keys()];
+// The row's subtitle says the rating in words, at any text size.
+const MAX_SYMBOL_SCALE = 1.3;
 
 /** One row of the efficacy grid. `subject` names the row for screen readers. */
 const RatingPicker = ({ subject, value, onChange }) => {
@@ -35,6 +37,7 @@ const RatingPicker = ({ subject, value, onChange }) => {
           >
             <AppText
               variant="label"
+              maxFontSizeMultiplier={MAX_SYMBOL_SCALE}
               color={isSelected ? selectedColor : 'textSecondary'}
             >
               {RATING_SYMBOLS[rating] ?? '?'}
@@ -49,15 +52,13 @@ const RatingPicker = ({ subject, value, onChange }) => {
 const useStyles = createStylesHook(colors => ({
   track: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     // Six touch targets fit a 320-wide screen only by using the card's padding.
     marginHorizontal: -9,
     borderRadius: RADII.control,
     backgroundColor: colors.tint,
   },
   cell: {
-    flexGrow: 1,
-    minWidth: TOUCH_TARGET,
+    flex: 1,
     minHeight: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',

@@ -40,7 +40,6 @@ const CropFormScreen = ({ route }) => {
           control={control}
           name="sourceCitation"
           hint={t('forms.hints.sourceCitation')}
-          multiline
         />
       </SectionCard>
       <SectionCard icon="image-outline" title={t('fields.imageKey')}>

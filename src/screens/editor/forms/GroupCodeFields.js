@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import Button from '../../../components/Button';
+import Field from '../../../components/Field';
 import GroupBadges from '../../../components/GroupBadges';
 import ListRow from '../../../components/ListRow';
-import Notice from '../../../components/Notice';
 import { formatGroups } from '../../../i18n/format';
 import { selectDraftCatalog } from '../../../store/draft';
 import EditorTextField from './EditorTextField';
@@ -31,18 +32,22 @@ const GroupCodeFields = ({ control }) => {
         title={group.label || formatGroups([group])}
       />
     ) : (
-      <Notice
-        key={group.key}
-        title={t('forms.ingredient.newGroup', { group: formatGroups([group]) })}
-        message={t('forms.ingredient.newGroupMessage')}
-        actionLabel={t('forms.ingredient.createGroup')}
-        onAction={() =>
-          navigation.navigate('GroupForm', {
-            scheme: group.scheme,
-            code: group.code,
-          })
-        }
-      />
+      <Field key={group.key} hint={t('forms.ingredient.newGroup')}>
+        <Button
+          isCompact
+          variant="tinted"
+          icon="add"
+          label={t('forms.ingredient.createGroup', {
+            group: formatGroups([group]),
+          })}
+          onPress={() =>
+            navigation.navigate('GroupForm', {
+              scheme: group.scheme,
+              code: group.code,
+            })
+          }
+        />
+      </Field>
     );
 
   return (

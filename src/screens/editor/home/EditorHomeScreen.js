@@ -28,7 +28,9 @@ const EditorHomeScreen = ({ navigation }) => {
         count: getCropProducts(catalog, crop.id).length,
       }),
     ].join(' · '),
-    leading: <RowThumbnail mediaKey={crop.imageKey} kind="crop" />,
+    leading: (
+      <RowThumbnail mediaKey={crop.imageKey} kind="crop" cropName={crop.name} />
+    ),
     onPress: () => navigation.navigate('EditorCrop', { cropId: crop.id }),
     onEdit: () => navigation.navigate('CropForm', { cropId: crop.id }),
     onDelete: () => requestCropDeletion(crop),
@@ -36,6 +38,7 @@ const EditorHomeScreen = ({ navigation }) => {
 
   return (
     <ListScreen
+      isBarPinned
       title={t('home.title')}
       subtitle={
         version > 0

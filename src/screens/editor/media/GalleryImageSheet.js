@@ -68,6 +68,8 @@ const GalleryImageSheet = ({
       </WrapRow>
       <TextField
         label={t('fields.caption')}
+        multiline
+        inputStyle={styles.caption}
         value={image.caption}
         onChangeText={caption => onChange({ caption })}
       />
@@ -82,7 +84,8 @@ const GalleryImageSheet = ({
 };
 
 const styles = StyleSheet.create({
-  image: { aspectRatio: 3 / 2 },
+  image: { height: 190 },
+  caption: { minHeight: 72 },
   tools: {
     flexGrow: 1,
     flexDirection: 'row',

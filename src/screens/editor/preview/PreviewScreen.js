@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import AppText from '../../../components/AppText';
+import Bar from '../../../components/Bar';
 import EmptyState from '../../../components/EmptyState';
 import Header from '../../../components/Header';
 import Icon from '../../../components/Icon';
@@ -22,8 +23,6 @@ import {
 } from '../../../theme';
 import AboveBottomBar from '../catalog/AboveBottomBar';
 
-const MAX_FONT_SCALE = 1.4;
-
 const PreviewBar = ({ onExit }) => {
   const { t } = useTranslation('editor');
   const styles = useStyles();
@@ -33,34 +32,22 @@ const PreviewBar = ({ onExit }) => {
     paddingHorizontal: GUTTER + Math.max(insets.left, insets.right),
   };
   return (
-    <View style={[styles.bar, padding]}>
+    <Bar style={[styles.bar, padding]}>
       <Icon name="eye-outline" size={22} color="onPrimary" />
       <View style={styles.flexible}>
-        <AppText
-          variant="label"
-          color="onPrimary"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
+        <AppText variant="label" color="onPrimary">
           {t('home.previewBar.title')}
         </AppText>
-        <AppText
-          variant="detail"
-          color="onPrimaryMuted"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
+        <AppText variant="detail" color="onPrimaryMuted">
           {t('home.notPublished')}
         </AppText>
       </View>
       <Touchable onPress={onExit} style={styles.exitButton}>
-        <AppText
-          variant="label"
-          color="onPrimary"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
+        <AppText variant="label" color="onPrimary">
           {t('home.previewBar.exit')}
         </AppText>
       </Touchable>
-    </View>
+    </Bar>
   );
 };
 
