@@ -151,6 +151,17 @@ test("the server's refusal names the pest and the file", async () => {
   ).toHaveTextContent(/Brown rot · Peach.*The file is damaged/);
 });
 
+test("a colleague's version of the same number is not shown as a success", async () => {
+  await openPublish(SHORTER_PHI);
+  api.routes['POST /media/missing'] = () => {
+    publishProductEdit(server, { phiDays: 21 });
+    return Response.json({ keys: [] });
+  };
+  await publish();
+  await press('Keep theirs');
+  await expectText('Nothing to publish');
+});
+
 describe("with a colleague's longer PHI", () => {
   beforeEach(() => publishProductEdit(server, { phiDays: 21 }));
 

@@ -53,6 +53,19 @@ test('updates add up across a restart until they are dismissed', async () => {
   expect(screen.getByLabelText(/was 14 days, now 21 days/)).toBeOnTheScreen();
 });
 
+test('a crop chip hides the changes of other crops', async () => {
+  const bundle = server.getLatestBundle();
+  server.publishBundle({
+    ...bundle,
+    tradeProducts: bundle.tradeProducts.map(row => ({ ...row, reiHours: 99 })),
+  });
+  await launchApp(device);
+  await press(CARD_NAME);
+  await press('Apple', 'checkbox');
+  expect(screen.getByText('Captan 50W')).toBeOnTheScreen();
+  expect(screen.queryByText('Phosmet 70 W')).toBeNull();
+});
+
 test('a dismissed card stays away after a restart', async () => {
   publishProductEdit(server, { phiDays: 21 });
   await launchApp(device);

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -68,4 +69,4 @@ const BlockerRow = ({ blocker, isFirst, isLast }) => {
 
 const styles = StyleSheet.create({ segment: { paddingVertical: 6 } });
 
-export default BlockerRow;
+export default memo(BlockerRow);

@@ -4,8 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import CardSectionList from '../../../components/CardSectionList';
 import Notice from '../../../components/Notice';
-import TextField from '../../../components/TextField';
-import { MAX_TEXT_LENGTH } from '../../../domain/validation/limits';
 import {
   selectChangeGroups,
   selectDraft,
@@ -16,7 +14,7 @@ import BlockerRow from './BlockerRow';
 import ChangeRow from './ChangeRow';
 import ConflictCard from './ConflictCard';
 import PublishBar from './PublishBar';
-import { useReleaseNotes } from './useReleaseNotes';
+import ReleaseNotesField from './ReleaseNotesField';
 import VersionCard from './VersionCard';
 
 const renderConflict = conflict => (
@@ -35,7 +33,7 @@ const DraftReview = ({ request, undo }) => {
   const { conflicts, imports } = useSelector(selectDraft);
   const changes = useSelector(selectChangeGroups);
   const ownBlockers = useSelector(selectPublishBlockers);
-  const notes = useReleaseNotes();
+  const notesRef = useRef(null);
   const listRef = useRef(null);
   const blockers = [...ownBlockers, ...request.refusals];
   const lastImport = imports[imports.length - 1];
@@ -83,17 +81,7 @@ const DraftReview = ({ request, undo }) => {
     <View style={styles.header}>
       <VersionCard version={request.nextVersion} changes={changes} />
       {conflicts.length === 0 && (
-        <TextField
-          label={t('publish.note')}
-          placeholder={t('publish.notePlaceholder')}
-          value={notes.text}
-          onChangeText={notes.changeText}
-          onBlur={notes.saveText}
-          readOnly={isBusy}
-          maxLength={MAX_TEXT_LENGTH}
-          multiline
-          inputStyle={styles.note}
-        />
+        <ReleaseNotesField ref={notesRef} readOnly={isBusy} />
       )}
       {lastImport && !isBusy && (
         <Notice
@@ -117,7 +105,7 @@ const DraftReview = ({ request, undo }) => {
         request={request}
         problemCount={conflicts.length + ownBlockers.length}
         onPublish={() => {
-          notes.saveText();
+          notesRef.current?.saveText();
           request.publish();
         }}
       />
@@ -127,7 +115,6 @@ const DraftReview = ({ request, undo }) => {
 
 const styles = StyleSheet.create({
   header: { gap: GAP },
-  note: { minHeight: 64 },
   conflict: { marginTop: GAP },
 });
 

@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { diffBundles } from '../../../domain/diff/rowChanges';
 import {
   getIssueBlockers,
   getMediaBlockers,
@@ -87,7 +88,9 @@ export const usePublish = () => {
 
   // When only the reply was lost, the update that follows empties the draft.
   const isConfirmedByUpdate =
-    attempt && !hasWork && published.version >= attempt.version;
+    !hasWork &&
+    published.version === attempt?.version &&
+    diffBundles(attempt.bundle, published).length === 0;
 
   return {
     cancel,

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -7,16 +8,18 @@ import Button from '../../../components/Button';
 import CardSectionList from '../../../components/CardSectionList';
 import CardSegment from '../../../components/CardSegment';
 import ChangeDescription from '../../../components/changes/ChangeDescription';
+import Chip from '../../../components/Chip';
 import EmptyState from '../../../components/EmptyState';
 import Header from '../../../components/Header';
 import Screen from '../../../components/Screen';
 import ScreenScrollView from '../../../components/ScreenScrollView';
 import SectionCard from '../../../components/SectionCard';
+import WrapRow from '../../../components/WrapRow';
 import {
   selectWhatChanged,
   whatChangedDismissed,
 } from '../../../store/whatChanged';
-import { createStylesHook } from '../../../theme';
+import { GAP, createStylesHook } from '../../../theme';
 
 const Notes = ({ notes }) => {
   const { t } = useTranslation('reader');
@@ -39,6 +42,32 @@ const Notes = ({ notes }) => {
 const ChangeList = ({ summary: { sections, notes } }) => {
   const { t } = useTranslation('reader');
   const styles = useStyles();
+  const [chosenCropId, setChosenCropId] = useState(null);
+  const cropSections = sections.filter(({ cropId }) => cropId !== null);
+  const isFiltered = cropSections.some(({ cropId }) => cropId === chosenCropId);
+  const visibleSections = sections.filter(
+    ({ cropId }) => !isFiltered || [chosenCropId, null].includes(cropId),
+  );
+
+  const header = (
+    <View style={styles.header}>
+      {notes.length > 0 && <Notes notes={notes} />}
+      {cropSections.length > 1 && (
+        <WrapRow>
+          {cropSections.map(({ cropId, cropName }) => (
+            <Chip
+              key={cropId}
+              label={cropName}
+              isSelected={cropId === chosenCropId}
+              onPress={() =>
+                setChosenCropId(cropId === chosenCropId ? null : cropId)
+              }
+            />
+          ))}
+        </WrapRow>
+      )}
+    </View>
+  );
 
   const createSection = ({ cropId, cropName, changes }) => ({
     key: String(cropId),
@@ -57,8 +86,8 @@ const ChangeList = ({ summary: { sections, notes } }) => {
 
   return (
     <CardSectionList
-      sections={sections.map(createSection)}
-      ListHeaderComponent={notes.length > 0 ? <Notes notes={notes} /> : null}
+      sections={visibleSections.map(createSection)}
+      ListHeaderComponent={header}
       ListFooterComponent={
         <AppText variant="detail" color="textSecondary" style={styles.footer}>
           {t('common:labelNotice')}
@@ -107,6 +136,7 @@ const WhatChangedScreen = ({ navigation }) => {
 };
 
 const useStyles = createStylesHook(colors => ({
+  header: { gap: GAP },
   urgent: { backgroundColor: colors.warningTint },
   footer: { marginTop: 16, textAlign: 'center' },
 }));
