@@ -13,6 +13,7 @@ ColumnField = Literal[
     "pest",
     "kind",
     "product",
+    "formulation",
     "ingredient",
     "scheme",
     "group",

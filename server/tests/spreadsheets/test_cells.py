@@ -32,6 +32,8 @@ from tests.spreadsheets.support import import_file, import_records
         ("Rate (fl oz/A)", "6 to 8", {"rateText": "6 to 8 fl oz"}),
         ("Rate/100 gal", "1/2 lb", {"rateText": "1/2 lb/100 gal"}),
         ("Rate (L/ha)", "1.5", {"rateText": "1.5 L/ha"}),
+        ("Formulation", "DF", {"name": "Alpha 50W DF"}),
+        ("Formulation", "50 W", {"name": "Alpha 50W"}),
         ("Organic", "OMRI", {"organic": True}),
         ("OMRI listed", "Yes", {"organic": True}),
         ("Organic", "no", {"organic": False}),

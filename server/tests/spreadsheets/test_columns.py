@@ -33,10 +33,21 @@ def get_fields(content, **options):
         ("Crop stage", None),
         ("REI and PHI remarks", None),
         ("Type", None),
+        ("Comments (FRAC code)", None),
+        ("Efficacy (0-4 scale)", "efficacy"),
+        ("Formulation", "product"),
     ],
 )
 def test_suggests_a_field_by_header(header, field):
     assert get_fields(f"Crop,EPA No.,{header}\nPeach,1-2,text\n")[2] == field
+
+
+def test_takes_no_column_of_numbers_for_names():
+    assert get_fields("Product,AI,% a.i.\nAlpha,azole,50\n") == ["product", "ingredient", None]
+
+
+def test_takes_a_pest_named_with_a_field_word_for_a_rating_column():
+    assert get_fields("Product,AI,Aphids,Scale insects\nAlpha,x,E,G\n")[2:] == ["pestRating"] * 2
 
 
 def test_shows_distinct_samples_of_each_column():

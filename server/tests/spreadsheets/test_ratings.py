@@ -24,6 +24,7 @@ def convert_ratings(cells, **options):
         (["0", "1", "2", "3", "4", "5"], [0, 0, 1, 2, 3, 4]),
         (["-", "+", "++", "+++", "++++"], [0, 1, 2, 3, 4]),
         (["++", "++++", "+++++"], [1, 3, 4]),
+        (["*", "***", "****"], [1, 3, 4]),
         (["E", "vg", "G", "F", "P"], [4, 3, 3, 2, 1]),
         (["Excellent", "Very good", "good", "Fair", "Poor"], [4, 3, 3, 2, 1]),
         (["Good to Excellent", "F-G", "G/E", "2-3", "3.5", "E*"], [3, 2, 3, 2, 3, 4]),
@@ -53,6 +54,10 @@ def test_reads_no_number_of_a_ten_point_scale():
 def test_reads_no_number_of_a_reversed_scale():
     result = import_ratings(["1", "4"], footnote="1 = excellent and 4 = poor")
     assert result.error_codes == ["invalid_rating"] * 2
+
+
+def test_takes_no_lone_star_for_a_rating():
+    assert import_ratings(["E", "*"]).error_codes == ["invalid_rating"]
 
 
 def test_takes_one_stray_number_for_a_typing_error():

@@ -51,9 +51,9 @@ def expand_synonyms(synonyms: Mapping[T, str]) -> dict[str, T]:
 
 KINDS: dict[str, PestKind] = expand_synonyms(
     {
-        "insect": "insect|insects|mite|mites|arthropod|insecticide|miticide|insecto",
+        "insect": "insect|insects|insect pest|mite|mites|arthropod|insecticide|miticide|insecto",
         "disease": "disease|diseases|fungus|fungal|bacterial|pathogen|fungicide|bactericide"
-        "|enfermedad",
+        "|fungal disease|bacterial disease|enfermedad",
     }
 )
 SCHEMES: dict[str, Scheme] = {"frac": "FRAC", "irac": "IRAC"}

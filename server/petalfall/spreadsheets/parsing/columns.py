@@ -18,6 +18,7 @@ MIN_RATING_SHARE = 0.6
 
 # Choosing the wrong column for one of these would give a grower wrong directions.
 DIRECTION_FIELDS = ("phi", "rei", "rateText")
+LETTER = re.compile(r"[^\W\d_]")
 LIFE_STAGES = re.compile(r"\b(nymphs?|adults?|larvae?|larval|eggs?|crawlers?|immatures?|overall)\b")
 # Words of the columns that hold rating-like values and do not name a pest.
 NON_PEST_WORDS = re.compile(
@@ -109,6 +110,10 @@ def apply_header_match(column: Column, previous_field: ColumnField | None) -> No
     is_other_type = column.field == "kind" and "kind" not in words
     if is_other_type and not any(value.casefold() in KINDS for value in column.values):
         column.field = None
+    # "% a.i." and "Product no." hold numbers, not names.
+    is_name = column.field in ("product", "ingredient", "crop", "pest")
+    if is_name and column.values and not any(map(LETTER.search, column.values)):
+        column.field = None
     if column.field == "efficacy" and NON_PEST_WORDS.search(column.qualifier):
         column.field = None
 
@@ -167,6 +172,9 @@ def map_columns(
     for column in columns:
         apply_header_match(column, previous_field)
         previous_field = column.field
+    if not any(column.field == "product" for column in columns):
+        for column in columns:
+            column.field = "product" if column.field == "formulation" else column.field
     detect_wide_shape(columns)
 
     problems = []

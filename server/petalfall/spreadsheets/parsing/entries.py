@@ -16,7 +16,7 @@ from petalfall.spreadsheets.parsing.ratings import INEFFECTIVE_TEXTS, normalize_
 from petalfall.spreadsheets.problems import RowError, create_problem
 from petalfall.spreadsheets.reading.grid import GridRow
 from petalfall.spreadsheets.schemas import ColumnField, Problem
-from petalfall.spreadsheets.text import clean_text, get_text_key
+from petalfall.spreadsheets.text import clean_text, get_name_key, get_text_key
 
 Values = dict[ColumnField, Any]
 CellParser = Callable[[str], Any]
@@ -94,7 +94,7 @@ def add_value(values: Values, field: ColumnField, value: Any) -> None:
 
 
 def combine_companion_cells(values: Values) -> None:
-    """Fold each note into its interval, and the unit into the rate."""
+    """Fold notes into intervals, the unit into the rate and the formulation into the name."""
     for field, note_field in NOTE_FIELDS.items():
         if note := values.pop(note_field, None):
             interval = values.get(field, Interval(None, None))
@@ -103,6 +103,11 @@ def combine_companion_cells(values: Values) -> None:
     unit = values.pop("rateUnit", None)
     if unit and "rateText" in values and cells.is_bare_amount(values["rateText"]):
         values["rateText"] += f" {unit}"
+    # A rate holds for one formulation only.
+    formulation, name = values.pop("formulation", None), values.get("product")
+    if formulation and name and not get_name_key(name).endswith(get_name_key(formulation)):
+        is_full_name = get_name_key(formulation).startswith(get_name_key(name))
+        values["product"] = formulation if is_full_name else f"{name} {formulation}"
 
 
 class EntryParser:

@@ -37,6 +37,8 @@ HEADER_PATTERNS: list[tuple[ColumnField | None, str]] = [
     ("reiAndPhi", rf"^({REI}) ((and|{HOUR_UNITS}) )*({PHI})( ({DAY_UNITS}|{HOUR_UNITS}))*$"),
     (None, rf"({PHI})\b.*\b({REI})|({REI})\b.*\b({PHI})"),
     (None, r"costs?|prices?|id|class|family|stage|timing|scientific|latin|manufacturer|company"),
+    (None, r"^(comments?|notes?|remarks?)"),
+    ("formulation", r"^(product )?formulation$"),
     ("phiNote", rf"({PHI}) ({NOTE})"),
     ("reiNote", rf"({REI}) ({NOTE})"),
     ("phi", PHI),
@@ -55,7 +57,10 @@ HEADER_PATTERNS: list[tuple[ColumnField | None, str]] = [
     ("scheme", r"^(group )?scheme$"),
     ("group", r"((frac|irac|moa|mode of action|resistance group) ?)+|^(group|grupo)( \w+)?$"),
     ("kind", r"^(kind|(pest )?(type|category)|pest kind|tipo)$"),
-    ("efficacy", r"(efficacy|effectiveness|effect|eficacia)( ratings?)?|(control )?ratings?"),
+    (
+        "efficacy",
+        r"(efficacy|effectiveness|effect|eficacia|(control )?ratings?)( ratings?| \d+| scale)*",
+    ),
     ("efficacy", r"^(control|performance|activity)$"),
     ("rateUnit", r"^rate units?$"),
     (
@@ -75,7 +80,7 @@ GENERIC_PRODUCT = re.compile(
 )
 FILLER_WORDS = re.compile(
     rf"\b(\d+|s|a|ac|acre|per|in|of|on|for|to|vs|against|the|and|names?|codes?|groups?|no|number"
-    rf"|scale|probable|relative|{HOUR_UNITS}|{DAY_UNITS}|{WEEK_UNITS}|{RATE_UNITS})\b"
+    rf"|probable|relative|{HOUR_UNITS}|{DAY_UNITS}|{WEEK_UNITS}|{RATE_UNITS})\b"
 )
 FOOTNOTE_SUFFIX = re.compile(rf"[{FOOTNOTE_MARKS}]|(?<=[A-Za-z])\d\b")
 

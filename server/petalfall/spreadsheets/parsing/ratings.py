@@ -13,7 +13,23 @@ TOP_RATING = 4
 MAX_RATING_LENGTH = 40
 
 UNKNOWN_TEXTS = frozenset(
-    {"", "?", "??", "-", "--", "---", "NA", "N/A", "N.A.", "ND", "N/D", "NULL", "NAN", "NO DATA"}
+    {
+        "",
+        "?",
+        "??",
+        "???",
+        "-",
+        "--",
+        "---",
+        "NA",
+        "N/A",
+        "N.A.",
+        "ND",
+        "N/D",
+        "NULL",
+        "NAN",
+        "NO DATA",
+    }
 )
 UNRATED_TEXTS = UNKNOWN_TEXTS | {"NR", "NL", "U", "UNKNOWN", "NOT RATED", "UNRATED", "NOT LABELED"}
 INEFFECTIVE_TEXTS = frozenset(
@@ -40,10 +56,10 @@ def normalize_rating(text: str) -> str:
 
 
 def parse_level(text: str) -> float | None:
-    """Return the value of a number or of a run of plus signs."""
+    """Return the value of a number or of a run of plus signs or stars."""
     if NUMBER.fullmatch(text):
         return float(text.replace(",", "."))
-    return len(text) if set(text) == {"+"} else None
+    return len(text) if set(text) in ({"+"}, {"*"}, {"★"}) else None
 
 
 def split_range(text: str) -> list[str]:
@@ -97,6 +113,8 @@ class RatingTable:
         # On any other scale, including a reversed one, only the editor can map the numbers.
         self.scale = scales.get(top) if level_counts else None
         self._has_plus_signs = any(text.startswith("+") for text in counts)
+        # One or two stars on their own are footnote marks.
+        self._has_stars = any(text.startswith("***") for text in counts)
         self._corrections = options.ratings
         self.mappings = {text: self._map_text(text, count) for text, count in counts.items()}
 
@@ -104,7 +122,7 @@ class RatingTable:
         level = parse_level(text)
         if level is None:
             return WORD_RATINGS.get(text)
-        if self.scale is None or level > self.scale:
+        if self.scale is None or level > self.scale or ("*" in text and not self._has_stars):
             return None
         return math.floor(level * TOP_RATING / self.scale)
 

@@ -24,6 +24,7 @@ const FIELDS = [
   'phiNote',
   'reiNote',
   'rateUnit',
+  'formulation',
   'scheme',
   'maxApplicationCount',
   'maxSeasonAmount',

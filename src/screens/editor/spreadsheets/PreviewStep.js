@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import CardSectionList from '../../../components/CardSectionList';
@@ -43,6 +43,15 @@ const PreviewStep = ({ session }) => {
     errors.length > 0 && !hasChanges ? 'problems' : 'changes',
   );
 
+  const listRef = useRef(null);
+  const tabsOffset = useRef(0);
+
+  // On a small screen, the summary alone fills the window.
+  const showErrors = () => {
+    setTab('problems');
+    listRef.current.getScrollResponder()?.scrollTo({ y: tabsOffset.current });
+  };
+
   const createSection = (key, data, renderRow) => ({
     key,
     title: t(`spreadsheets.preview.${key}`, { count: data.length }),
@@ -77,14 +86,20 @@ const PreviewStep = ({ session }) => {
       <PreviewSummary
         session={session}
         errorCount={errors.length}
-        onShowErrors={() => setTab('problems')}
+        onShowErrors={showErrors}
       />
-      <SegmentedControl
-        label={t('spreadsheets.titles.preview')}
-        options={tabOptions}
-        value={tab}
-        onChange={setTab}
-      />
+      <View
+        onLayout={({ nativeEvent }) =>
+          (tabsOffset.current = nativeEvent.layout.y)
+        }
+      >
+        <SegmentedControl
+          label={t('spreadsheets.titles.preview')}
+          options={tabOptions}
+          value={tab}
+          onChange={setTab}
+        />
+      </View>
       {isEmpty && (
         <EmptyTab
           name={tab === 'changes' && leftOutCount > 0 ? 'leftOut' : tab}
@@ -95,7 +110,11 @@ const PreviewStep = ({ session }) => {
 
   return (
     <>
-      <CardSectionList sections={sections} ListHeaderComponent={header} />
+      <CardSectionList
+        ref={listRef}
+        sections={sections}
+        ListHeaderComponent={header}
+      />
       <ActionBar
         error={error}
         hint={
