@@ -4,6 +4,11 @@ import {
   pressButton,
   selectPest,
 } from '../../test/browser/support/page.mjs';
+import {
+  SAMPLE_LOG,
+  chooseBackup,
+  formatBackup,
+} from '../../test/browser/support/sprayLog.mjs';
 import { test } from './fixtures.mjs';
 
 const openFinder = async (page, t, pestName) => {
@@ -96,4 +101,28 @@ test('spray finder with no products', async ({
   await openApp(deployment);
   await openFinder(page, t, 'Brown rot');
   await capture('finder-no-products');
+});
+
+test('spray finder with a spray log', async ({
+  page,
+  t,
+  sharedDeployment,
+  openApp,
+  capture,
+}) => {
+  await openApp(sharedDeployment);
+  await page.getByTestId('crop-card').first().waitFor();
+  await pressButton(page, t('reader:crops.sprayLog'));
+  await page.getByRole('tab', { name: t('reader:sprayLog.backup') }).click();
+  await chooseBackup(
+    page,
+    t('reader:sprayLog.files.restore.action'),
+    formatBackup(SAMPLE_LOG),
+  );
+  await pressButton(page, t('actions.ok'));
+  await pressButton(page, t('actions.back'));
+  await openFinder(page, t, 'Brown rot');
+  await capture('finder-block');
+  await pressButton(page, t('reader:finder.groups.chipValue', { codes: '' }));
+  await capture('finder-block-groups');
 });

@@ -12,6 +12,8 @@ import {
 } from '../../../theme';
 
 const MAX_DAY_COUNT = 999;
+// A fraction is accepted and rounded down: dropping the point of "1.5" gives 15.
+const DAY_COUNT_PATTERN = /^(\d{0,3})(?:[.,]\d*)?$/;
 const INPUT_WIDTH = 64;
 const MAX_INPUT_FONT_SCALE = 2;
 
@@ -20,8 +22,22 @@ const HarvestStepper = ({ dayCount, onChange }) => {
   const { t } = useTranslation('reader');
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
-  const [isFocused, setIsFocused] = useState(false);
-  const todayText = isFocused ? '' : t('finder.harvest.today');
+  const [typedText, setTypedText] = useState(null);
+  const dayCountText = dayCount === 0 ? '' : String(dayCount);
+
+  const typeText = text => {
+    const [match, wholeDays] = DAY_COUNT_PATTERN.exec(text) ?? [];
+    if (match !== undefined) {
+      setTypedText(text);
+      onChange(Number(wholeDays));
+    }
+  };
+
+  const stepDayCount = step => {
+    setTypedText(null);
+    onChange(dayCount + step);
+  };
+
   return (
     <Card style={styles.card}>
       <AppText variant="item" style={styles.label}>
@@ -33,7 +49,7 @@ const HarvestStepper = ({ dayCount, onChange }) => {
           icon="remove"
           label={t('finder.harvest.decrease')}
           disabled={dayCount === 0}
-          onPress={() => onChange(dayCount - 1)}
+          onPress={() => stepDayCount(-1)}
         />
         <TextInput
           aria-label={t('finder.harvest.label')}
@@ -41,15 +57,10 @@ const HarvestStepper = ({ dayCount, onChange }) => {
           enterKeyHint="done"
           selectTextOnFocus
           maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}
-          value={dayCount === 0 ? todayText : String(dayCount)}
-          onChangeText={text => {
-            // "1.5" must not become 15, so anything but whole days is refused.
-            if (/^\d*$/.test(text) && Number(text) <= MAX_DAY_COUNT) {
-              onChange(Number(text));
-            }
-          }}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
+          value={typedText ?? (dayCountText || t('finder.harvest.today'))}
+          onChangeText={typeText}
+          onFocus={() => setTypedText(dayCountText)}
+          onBlur={() => setTypedText(null)}
           style={[
             styles.input,
             { width: INPUT_WIDTH * Math.min(fontScale, MAX_INPUT_FONT_SCALE) },
@@ -60,7 +71,7 @@ const HarvestStepper = ({ dayCount, onChange }) => {
           icon="add"
           label={t('finder.harvest.increase')}
           disabled={dayCount === MAX_DAY_COUNT}
-          onPress={() => onChange(dayCount + 1)}
+          onPress={() => stepDayCount(1)}
         />
       </View>
     </Card>
