@@ -1,16 +1,9 @@
 import i18next from 'i18next';
 import { getExcerpts } from '../../domain/diff/excerpts';
 import { needsLabelCheck } from '../../domain/diff/safety';
+import { PEST_TEXT_FIELDS } from '../../domain/editing/pests';
 import { formatInterval, formatRating } from '../../i18n/format';
 
-const LONG_TEXT_FIELDS = [
-  'overview',
-  'about',
-  'chemicalControl',
-  'resistance',
-  'biologicalControl',
-  'culturalControl',
-];
 const MEDIA_FIELDS = ['imageKey', 'thumbKey', 'audioKey', 'key'];
 const MAX_LISTED_NAMES = 4;
 
@@ -45,7 +38,7 @@ const formatValue = (field, value) => {
 
 /** Returns `{ label, before, after }` as text, for a `field` or `interval` detail. */
 export const formatValues = ({ type, field, before, after }) => {
-  const values = LONG_TEXT_FIELDS.includes(field)
+  const values = PEST_TEXT_FIELDS.includes(field)
     ? getExcerpts(before, after)
     : { before, after };
   const format = value =>
@@ -95,7 +88,7 @@ export const formatDetail = (detail, isForReader) => {
   }
   if (
     MEDIA_FIELDS.includes(field) ||
-    (isForReader && LONG_TEXT_FIELDS.includes(field))
+    (isForReader && PEST_TEXT_FIELDS.includes(field))
   ) {
     const values = { field: formatFieldName(field) };
     return { label: t(`fieldActions.${getFieldAction(detail)}`, values) };

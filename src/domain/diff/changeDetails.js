@@ -52,7 +52,7 @@ const getImageDetails = changes => {
 };
 
 /**
- * Returns the product of the same name whose place `product` takes for a pest.
+ * Returns the product of the same name that `product` replaces for a pest.
  * Replacing a row, or splitting it by crop, must not hide a shortened interval.
  */
 const findReplacedProduct = (product, { before, after }) =>

@@ -87,7 +87,7 @@ const isConflictOpen = ({ changes, fields }, bundle) =>
   });
 
 /**
- * Returns `draft` with `changes` over `published` in place of its own, and with
+ * Returns `draft` with `changes` over `published` instead of its own, and with
  * `newConflicts` added. `changes` must leave no reference dangling.
  */
 export const replaceChanges = (
