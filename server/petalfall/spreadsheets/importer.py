@@ -1,5 +1,9 @@
 """Runs an import: read, parse, match, and derive the changes. Nothing is stored."""
 
+import gc
+from collections.abc import Iterator
+from contextlib import contextmanager
+
 from petalfall.spreadsheets.catalog import Catalog
 from petalfall.spreadsheets.matching.changes import ChangeBuilder
 from petalfall.spreadsheets.matching.conflicts import ConflictFinder
@@ -12,10 +16,21 @@ from petalfall.spreadsheets.reading.files import read_grid
 from petalfall.spreadsheets.schemas import CropSummary, ImportOptions, ImportPreview, Tables
 
 
+@contextmanager
+def pause_garbage_collection() -> Iterator[None]:
+    """An import's objects all live until it ends, so collections would only rescan them."""
+    gc.disable()
+    try:
+        yield
+    finally:
+        gc.enable()
+
+
 def read_layout(content: bytes, options: ImportOptions) -> Layout:
     return Layout(read_grid(content, options.sheet), options)
 
 
+@pause_garbage_collection()
 def preview_import(content: bytes, tables: Tables, options: ImportOptions) -> ImportPreview:
     layout = read_layout(content, options)
     problems = layout.list_problems()

@@ -13,6 +13,7 @@ from tests.spreadsheets.support import import_file, import_records
         ("Re-entry interval", "24h", {"reiHours": 24}),
         ("PHI", "5 d", {"phiDays": 5}),
         ("PHI (d)", "30.0", {"phiDays": 30}),
+        ("PHI", "30,0", {"phiDays": 30}),
         ("PHI", "0", {"phiDays": 0}),
         ("P.H.I.", "7", {"phiDays": 7}),
         ("PHI", "2 weeks", {"phiDays": 14}),

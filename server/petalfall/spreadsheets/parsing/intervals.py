@@ -30,6 +30,7 @@ DURATION = re.compile(
     rf" ?(?P<mark>[{FOOTNOTE_MARKS}]*)",
     re.IGNORECASE,
 )
+POSSIBLE_PAIR = re.compile(r"[1-9]\d*,(?!0$)\d+")
 NUMBER_LIST = re.compile(r"[\d.]+(( ?[-/] ?| to | or |, )[\d.]+)+", re.IGNORECASE)
 
 
@@ -90,7 +91,7 @@ class IntervalParser:
 
         number = match["number"]
         # Beside decimal points, "7,14" more likely lists two intervals.
-        if self._style != "comma" and "," in number and not number.startswith("0,"):
+        if self._style != "comma" and POSSIBLE_PAIR.fullmatch(number):
             raise RowError("ambiguous_number", value=text)
         unit = find_units(match["unit"])[0] if match["unit"] else self._get_header_unit(text)
         amount = convert_duration(parse_number(number, self._style) or 0, unit, self._stored_unit)
