@@ -1,6 +1,8 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFocusedInputScroll } from '../hooks/useFocusedInputScroll';
 import { GAP, GUTTER, RADII } from '../theme';
 import AppText from './AppText';
 import Bar from './Bar';
@@ -13,6 +15,8 @@ import Overlay from './Overlay';
  */
 const Sheet = ({ title, subtitle, onClose, hasOwnList, footer, children }) => {
   const { t } = useTranslation();
+  const scrollRef = useRef(null);
+  const inputScrollProps = useFocusedInputScroll(scrollRef);
   const insets = useSafeAreaInsets();
   return (
     <Overlay
@@ -46,6 +50,8 @@ const Sheet = ({ title, subtitle, onClose, hasOwnList, footer, children }) => {
         children
       ) : (
         <ScrollView
+          ref={scrollRef}
+          {...inputScrollProps}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}

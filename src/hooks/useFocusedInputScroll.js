@@ -12,6 +12,9 @@ export const useFocusedInputScroll = scrollRef => {
   const viewport = useRef({ offset: 0, height: 0 });
 
   const revealFocusedInput = useCallback(() => {
+    if (!scrollRef.current) {
+      return;
+    }
     TextInput.State.currentlyFocusedInput()?.measureLayout(
       scrollRef.current.getInnerViewRef(),
       (_left, top, _width, inputHeight) => {

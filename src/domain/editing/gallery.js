@@ -8,13 +8,14 @@ export const readGallery = (catalog, pestId) =>
 
 export const isGalleryFull = images => images.length >= MAX_GALLERY_IMAGES;
 
+/** A merge with a colleague's photos can leave a gallery over its limit. */
+export const validateGallery = images =>
+  images.length > MAX_GALLERY_IMAGES
+    ? { images: { code: 'tooManyImages', max: MAX_GALLERY_IMAGES } }
+    : {};
+
 /** Makes `images` the pest's gallery, in their order. */
 export const saveGallery = (catalog, pestId, images, initialImages) => {
-  if (images.length > MAX_GALLERY_IMAGES) {
-    throw new RangeError(
-      `images has ${images.length} items; the maximum is ${MAX_GALLERY_IMAGES}`,
-    );
-  }
   const rows = catalog.getPestImages(pestId);
   const findImage = (list, id) => list.find(image => image.id === id);
   return [

@@ -1,26 +1,14 @@
 import { SCHEME_BY_KIND, normalizeGroupCode } from '../groups';
+import { getIngredientPests } from '../search/listings';
 import { sortByName } from '../sorting';
 import { setRating } from './efficacies';
 import { pickFields, saveFields } from './rowEdits';
 
 const INGREDIENT_FIELDS = ['name', 'groupScheme', 'groupCode', 'fieldEIQ'];
 
-/** Returns the pests that list the ingredient, by a rating or by a product. */
-export const getIngredientPests = (catalog, ingredientId) =>
-  sortByName([
-    ...new Set([
-      ...catalog
-        .findRows('efficacies', 'ingredientId', ingredientId)
-        .map(efficacy => catalog.getPest(efficacy.pestId)),
-      ...catalog
-        .getIngredientProducts(ingredientId)
-        .flatMap(product => catalog.getProductPests(product.id)),
-    ]),
-  ]);
-
 export const readIngredient = (catalog, id) => ({
   ...pickFields(catalog.getIngredient(id), INGREDIENT_FIELDS),
-  ratings: getIngredientPests(catalog, id).map(pest => ({
+  ratings: sortByName(getIngredientPests(catalog, id)).map(pest => ({
     pestId: pest.id,
     rating: catalog.getRating(pest.id, id),
   })),

@@ -5,7 +5,7 @@ import {
   normalizeGroupCode,
   splitGroupCode,
 } from '../groups';
-import { getIngredientPests } from './ingredients';
+import { getIngredientPests } from '../search/listings';
 import {
   getChangedValues,
   patchRow,

@@ -1,5 +1,5 @@
 import moment from 'moment';
-import { PEST_KINDS } from '../validation/fieldRules';
+import { PEST_KINDS } from '../../constants/kinds';
 
 const TIME_WITH_OFFSET = /[T ].+(Z|[+-]\d\d:?\d\d)$/;
 

@@ -3,7 +3,7 @@ import { uniqueBy } from '../../utils/collections';
 import { SCHEME_BY_KIND, getGroupKey } from '../groups';
 import { sortBy } from '../sorting';
 import { findRepeatedGroups } from '../spray/rotation';
-import { PEST_KINDS } from '../validation/fieldRules';
+import { PEST_KINDS } from '../../constants/kinds';
 import { getNameKey } from './records';
 
 const getUniqueGroups = groups =>

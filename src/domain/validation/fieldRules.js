@@ -1,10 +1,10 @@
+import { PEST_KINDS } from '../../constants/kinds';
 import {
   MAX_AUDIO_SECONDS,
   MAX_GALLERY_IMAGES,
   MAX_TEXT_LENGTH,
 } from './limits';
 
-export const PEST_KINDS = ['insect', 'disease'];
 export const GROUP_SCHEMES = ['FRAC', 'IRAC'];
 export const TOXICITY_LEVELS = ['low', 'moderate', 'high', 'unknown'];
 

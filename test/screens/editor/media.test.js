@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { listDraftMediaKeys } from '../../../src/services/draftMedia';
 import { createFakeDevice } from '../../fakes/device';
 import { createBundle } from '../../fixtures/bundle';
@@ -44,17 +44,31 @@ const pickClip = async (device, seconds) => {
   await press('Add audio');
 };
 
+const createBundleWithImages = count =>
+  createBundle({
+    galleryImages: Array.from({ length: count }, (_, index) => ({
+      id: `image-${index}`,
+      pestId: 'brown-rot',
+      key: `image-${index}.jpg`,
+      position: index + 1,
+    })),
+  });
+
 test('acceptance check 3: at six images, Add image is disabled with "Maximum 6 images"', async () => {
-  const galleryImages = [1, 2, 3, 4, 5, 6].map(position => ({
-    id: `image-${position}`,
-    pestId: 'brown-rot',
-    key: `image-${position}.jpg`,
-    position,
-  }));
-  await openPestForm('Brown rot', { bundle: createBundle({ galleryImages }) });
+  await openPestForm('Brown rot', { bundle: createBundleWithImages(6) });
 
   await expectText('Maximum 6 images');
   expect(screen.getByRole('button', { name: 'Add image' })).toBeDisabled();
+});
+
+test('a gallery that a merge left over the limit saves once a photo is removed', async () => {
+  await openPestForm('Brown rot', { bundle: createBundleWithImages(7) });
+  await press('Save');
+  await expectText(/^Not saved/);
+  await press('Edit photo 7');
+  await press('Remove photo');
+  await saveForm();
+  await expectText('1 change');
 });
 
 test('a picker that returns too many photos fills the gallery and no more', async () => {
@@ -135,7 +149,7 @@ test("a draft's photo survives a restart offline", async () => {
   expect((await screen.findByTestId('image')).props.uri).toBe(uri);
 });
 
-test('a photo of a discarded form is deleted back on the home screen', async () => {
+test('a photo of a discarded form is deleted when the editor is next opened', async () => {
   const device = createFakeDevice();
   await renderEditor({ device });
   await press('Add crop');
@@ -144,8 +158,10 @@ test('a photo of a discarded form is deleted back on the home screen', async () 
   expect(await listDraftMediaKeys(device.fileSystem)).toHaveLength(1);
   await press('Back');
   await press('Discard');
+  await screen.findByRole('heading', { name: 'Catalog' });
+  await press('Back');
+  await press(/^Editor/);
+  await screen.findByRole('heading', { name: 'Catalog' });
 
-  await waitFor(async () =>
-    expect(await listDraftMediaKeys(device.fileSystem)).toEqual([]),
-  );
+  expect(await listDraftMediaKeys(device.fileSystem)).toEqual([]);
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import IconButton from '../../../components/IconButton';
 import SegmentedControl from '../../../components/SegmentedControl';
-import { PEST_KINDS } from '../../../domain/validation/fieldRules';
+import { PEST_KINDS } from '../../../constants/kinds';
 import { selectDraftCatalog } from '../../../store/draft';
 import CropPestList from './CropPestList';
 import ListScreen from './ListScreen';

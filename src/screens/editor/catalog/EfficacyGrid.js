@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'react-redux';
 import Button from '../../../components/Button';
 import OptionSheet from '../../../components/OptionSheet';
 import { setRating } from '../../../domain/editing/efficacies';
 import { movePestIngredient } from '../../../domain/editing/reorder';
 import { useToast } from '../../../hooks/useToast';
 import { formatRating } from '../../../i18n/format';
+import { applyDraftEdits, selectDraftCatalog } from '../../../store/draft';
 import EditorList from './EditorList';
 import { getIngredientOptions } from './ingredientOptions';
 import RatingPicker from './RatingPicker';
@@ -18,6 +20,7 @@ import { useDraftEditing } from './useDraftEditing';
 const EfficacyGrid = ({ pest, header }) => {
   const { t } = useTranslation('editor');
   const navigation = useNavigation();
+  const store = useStore();
   const showToast = useToast();
   const { catalog, applyEdits } = useDraftEditing();
   const { requestIngredientDeletion, requestIngredientRemoval } = useDeletion();
@@ -26,11 +29,22 @@ const EfficacyGrid = ({ pest, header }) => {
   const hasUnlistedIngredients =
     catalog.bundle.activeIngredients.length > ingredients.length;
 
+  // Reading the store on each tap keeps this stable, so other rows' cells do not render.
+  const changeRating = useCallback(
+    (ingredientId, rating) => {
+      const currentCatalog = selectDraftCatalog(store.getState());
+      store.dispatch(
+        applyDraftEdits(
+          setRating(currentCatalog, pest.id, ingredientId, rating),
+        ),
+      );
+    },
+    [pest.id, store],
+  );
+
   const rows = ingredients.map(ingredient => {
     const { id, name } = ingredient;
     const rating = catalog.getRating(pest.id, id);
-    const changeRating = value =>
-      value !== rating && applyEdits(setRating(catalog, pest.id, id, value));
     return {
       key: id,
       title: name,
@@ -41,7 +55,12 @@ const EfficacyGrid = ({ pest, header }) => {
         />
       ),
       control: (
-        <RatingPicker subject={name} value={rating} onChange={changeRating} />
+        <RatingPicker
+          id={id}
+          subject={name}
+          value={rating}
+          onChange={changeRating}
+        />
       ),
       onPress: () =>
         navigation.navigate('IngredientForm', { ingredientId: id }),
@@ -51,7 +70,7 @@ const EfficacyGrid = ({ pest, header }) => {
   });
 
   const addIngredient = id => {
-    applyEdits(setRating(catalog, pest.id, id, null));
+    changeRating(id, null);
     showToast({
       message: t('lists.added', { name: catalog.getIngredient(id).name }),
     });

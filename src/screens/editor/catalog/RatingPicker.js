@@ -1,19 +1,23 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import { RATING_SYMBOLS } from '../../../components/RatingText';
 import Touchable from '../../../components/Touchable';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { formatRating } from '../../../i18n/format';
 import { RADII, TOUCH_TARGET, createStylesHook } from '../../../theme';
 
 const RATINGS = [null, ...RATING_SYMBOLS.keys()];
-// The row's subtitle says the rating in words, at any text size.
-const MAX_SYMBOL_SCALE = 1.3;
 
-/** One row of the efficacy grid. `subject` names the row for screen readers. */
-const RatingPicker = ({ subject, value, onChange }) => {
+/**
+ * One row of the efficacy grid. It calls `onChange(id, rating)`.
+ * `subject` names it for screen readers.
+ */
+const RatingPicker = ({ id, subject, value, onChange }) => {
   const { t } = useTranslation('editor');
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View
       role="radiogroup"
@@ -29,15 +33,15 @@ const RatingPicker = ({ subject, value, onChange }) => {
             role="radio"
             aria-label={`${subject}: ${formatRating(rating)}`}
             aria-checked={isSelected}
-            onPress={() => onChange(rating)}
+            onPress={() => !isSelected && onChange(id, rating)}
             style={[
               styles.cell,
+              isLargeText ? styles.largeCell : styles.equalCell,
               isSelected && (rating === null ? styles.unrated : styles.rated),
             ]}
           >
             <AppText
               variant="label"
-              maxFontSizeMultiplier={MAX_SYMBOL_SCALE}
               color={isSelected ? selectedColor : 'textSecondary'}
             >
               {RATING_SYMBOLS[rating] ?? '?'}
@@ -52,18 +56,22 @@ const RatingPicker = ({ subject, value, onChange }) => {
 const useStyles = createStylesHook(colors => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     // Six touch targets fit a 320-wide screen only by using the card's padding.
     marginHorizontal: -9,
     borderRadius: RADII.control,
     backgroundColor: colors.tint,
   },
   cell: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.control,
   },
+  equalCell: { flexBasis: 0 },
+  largeCell: { paddingHorizontal: 6 },
   rated: { backgroundColor: colors.action },
   unrated: {
     borderWidth: 1.5,
@@ -72,4 +80,4 @@ const useStyles = createStylesHook(colors => ({
   },
 }));
 
-export default RatingPicker;
+export default memo(RatingPicker);

@@ -1,9 +1,13 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import Divider from '../../../components/Divider';
+import Notice from '../../../components/Notice';
 import EditorTextField from './EditorTextField';
 
 const DirectionFields = ({ control }) => {
   const { t } = useTranslation('editor');
+
+  const pestCount = useWatch({ control, name: 'pestIds' }).length;
 
   const renderField = (name, props) => (
     <EditorTextField
@@ -17,6 +21,9 @@ const DirectionFields = ({ control }) => {
 
   return (
     <>
+      {pestCount > 1 && (
+        <Notice message={t('forms.product.severalPests', { pestCount })} />
+      )}
       {renderField('rateText', { autoCapitalize: 'none' })}
       <Divider />
       {renderField('phiDays', { inputMode: 'decimal' })}

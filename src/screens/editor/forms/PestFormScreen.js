@@ -3,16 +3,14 @@ import { useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import SectionCard from '../../../components/SectionCard';
-import { KIND_ICONS } from '../../../constants/kinds';
+import { KIND_ICONS, PEST_KINDS } from '../../../constants/kinds';
+import { validateGallery } from '../../../domain/editing/gallery';
 import {
   PEST_TEXT_FIELDS,
   readPest,
   savePest,
 } from '../../../domain/editing/pests';
-import {
-  PEST_FORM_RULES,
-  PEST_KINDS,
-} from '../../../domain/validation/fieldRules';
+import { PEST_FORM_RULES } from '../../../domain/validation/fieldRules';
 import { GAP } from '../../../theme';
 import { useDeletion } from '../catalog/useDeletion';
 import AudioSection from '../media/AudioSection';
@@ -41,6 +39,7 @@ const PestFormScreen = ({ route: { params } }) => {
       cropId,
       kind: pest?.kind ?? params.kind ?? 'insect',
     }),
+    validate: values => validateGallery(values.images),
     getEdits: state => savePest(baseCatalog, { id, ...state }),
   });
   const { control } = form;

@@ -46,9 +46,10 @@ const RatingsSection = ({ control, catalog }) => {
           subtitle={`${cropName} · ${formatRating(rating)}`}
         />
         <RatingPicker
+          id={pestId}
           subject={`${pest.name}, ${cropName}`}
           value={rating}
-          onChange={value => changeRating(pestId, value)}
+          onChange={changeRating}
         />
       </View>
     );

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import Button from '../../../components/Button';
 import Notice from '../../../components/Notice';
 import TextField from '../../../components/TextField';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useServices } from '../../../hooks/useServices';
 import { RADII } from '../../../theme';
 
@@ -52,6 +53,7 @@ const CheckNotice = ({ taxonKey, check, onUseName }) => {
 
 const ScientificNameField = ({ control }) => {
   const { t } = useTranslation('editor');
+  const isLargeText = useIsLargeText();
   const { taxonomyClient } = useServices();
   const { field, fieldState } = useController({
     control,
@@ -92,6 +94,18 @@ const ScientificNameField = ({ control }) => {
     checkName(name);
   };
 
+  const checkButton = (
+    <Button
+      isCompact
+      variant="secondary"
+      label={t('forms.taxonomy.check')}
+      isBusy={check?.status === 'pending'}
+      disabled={field.value.trim() === ''}
+      onPress={() => checkName(field.value)}
+      style={styles.button}
+    />
+  );
+
   return (
     <>
       <TextField
@@ -102,18 +116,9 @@ const ScientificNameField = ({ control }) => {
         autoCorrect={false}
         onChangeText={changeName}
         inputStyle={styles.input}
-        accessory={
-          <Button
-            isCompact
-            variant="secondary"
-            label={t('forms.taxonomy.check')}
-            isBusy={check?.status === 'pending'}
-            disabled={field.value.trim() === ''}
-            onPress={() => checkName(field.value)}
-            style={styles.button}
-          />
-        }
+        accessory={!isLargeText && checkButton}
       />
+      {isLargeText && checkButton}
       <CheckNotice
         taxonKey={keyField.value}
         check={check}

@@ -9,7 +9,6 @@ import ListScreen from '../catalog/ListScreen';
 import RowThumbnail from '../catalog/RowThumbnail';
 import { useDeletion } from '../catalog/useDeletion';
 import { useDraftEditing } from '../catalog/useDraftEditing';
-import { useDraftMediaCleanup } from '../media/useDraftMediaCleanup';
 import HomeMenu from './HomeMenu';
 
 const EditorHomeScreen = ({ navigation }) => {
@@ -17,7 +16,6 @@ const EditorHomeScreen = ({ navigation }) => {
   const { version } = useSelector(selectPublishedBundle);
   const { catalog, applyEdits } = useDraftEditing();
   const { requestCropDeletion } = useDeletion();
-  useDraftMediaCleanup();
 
   const rows = catalog.getCrops().map(crop => ({
     key: crop.id,

@@ -5,20 +5,37 @@ import {
   useEffect,
   useState,
 } from 'react';
+import { useDispatch } from 'react-redux';
 import { DraftMediaContext } from '../../../hooks/useMediaFile';
 import { useDevice } from '../../../hooks/useServices';
 import {
   getDraftMediaPath,
   listDraftMediaKeys,
+  removeUnusedDraftMedia,
 } from '../../../services/draftMedia';
+import { selectDraftMediaKeys } from '../../../store/draft';
+import { flushStorage } from '../../../store/persistence';
+
+const removeUnusedFiles =
+  () =>
+  async (dispatch, getState, { device }) => {
+    // Until the draft is stored, a restart brings back one that may need more files.
+    if (await dispatch(flushStorage('draft'))) {
+      await removeUnusedDraftMedia(
+        device.fileSystem,
+        selectDraftMediaKeys(getState()),
+      );
+    }
+  };
 
 const ReloadContext = createContext(null);
 
-/** Returns a function to call after draft media is stored or removed. */
+/** Returns a function to call after draft media is stored. */
 export const useDraftMediaReload = () => useContext(ReloadContext);
 
 /** Lets every image and audio player inside it show the files picked for the draft. */
 const DraftMediaProvider = ({ children }) => {
+  const dispatch = useDispatch();
   const { fileSystem } = useDevice();
   const [keys, setKeys] = useState(null);
 
@@ -28,9 +45,11 @@ const DraftMediaProvider = ({ children }) => {
     [fileSystem],
   );
 
+  // Only on entering the editor can no open form or pending Redo hold a file.
   useEffect(() => {
-    reloadKeys();
-  }, [reloadKeys]);
+    // A file that cannot be deleted now is tried again on the next entry.
+    dispatch(removeUnusedFiles()).then(reloadKeys, reloadKeys);
+  }, [dispatch, reloadKeys]);
 
   const getDraftUri = useCallback(
     key =>
