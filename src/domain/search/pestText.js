@@ -8,7 +8,7 @@ const DETAIL_FIELDS = [
   'biologicalControl',
   'culturalControl',
 ];
-const SENTENCE_PATTERN = /(?:[^.!?\n]|[.!?](?!\s+[A-Z]|\s*$))+[.!?]*/gm;
+const SENTENCE_END_PATTERN = /([.!?]) +(?=[A-Z])/g;
 const WORD_SEPARATOR_PATTERN = /([A-Za-z\u00c0-\u024f]+|\d+)/;
 const MAX_LEADING_WORD_COUNT = 5;
 
@@ -46,7 +46,11 @@ const countMatchedStems = segments =>
 
 const findBestSentence = (text, stems) => {
   let best = { segments: [], matchCount: 0 };
-  for (const sentence of text.match(SENTENCE_PATTERN) ?? []) {
+  const sentences = text.replace(SENTENCE_END_PATTERN, '$1\n').split('\n');
+  for (const sentence of sentences) {
+    if (best.matchCount === stems.length) {
+      break;
+    }
     const foldedSentence = foldText(sentence);
     const upperBound = stems.filter(stem => foldedSentence.includes(stem));
     if (upperBound.length > best.matchCount) {
