@@ -6,7 +6,7 @@ import {
   normalizeGroupCode,
   splitGroupCode,
 } from './groups';
-import { sortBy, sortByEditorOrder } from './sorting';
+import { sortBy, sortByEditorOrder, sortByName } from './sorting';
 
 const NO_ROWS = Object.freeze([]);
 
@@ -71,6 +71,36 @@ export const createCatalog = bundle => {
     findRows('productTargets', 'productId', productId).map(target =>
       getPest(target.pestId),
     );
+
+  const getProductCropPests = (productId, cropId) =>
+    getProductPests(productId).filter(pest => pest.cropId === cropId);
+
+  /** Returns the crops that the directions are for: one, if `product` has `cropId`. */
+  const getProductCropIds = product =>
+    product.cropId
+      ? [product.cropId]
+      : [...new Set(getProductPests(product.id).map(pest => pest.cropId))];
+
+  /** Returns the products that have directions for the crop, by name. */
+  const getCropProducts = memoize(cropId =>
+    sortByName(
+      bundle.tradeProducts.filter(product =>
+        getProductCropIds(product).includes(cropId),
+      ),
+    ),
+  );
+
+  /** Returns the pests whose ingredient table lists the ingredient. */
+  const getIngredientPests = ingredientId => [
+    ...new Set([
+      ...findRows('efficacies', 'ingredientId', ingredientId).map(efficacy =>
+        getPest(efficacy.pestId),
+      ),
+      ...getIngredientProducts(ingredientId).flatMap(product =>
+        getProductPests(product.id),
+      ),
+    ]),
+  ];
 
   const getPestProducts = memoize(pestId => {
     const targets = indexBy(
@@ -157,9 +187,11 @@ export const createCatalog = bundle => {
     findRows,
     getCrop,
     getCropPests,
+    getCropProducts,
     getCrops,
     getIngredient,
     getIngredientGroups,
+    getIngredientPests,
     getIngredientProducts,
     getPest,
     getPestContent,
@@ -169,6 +201,8 @@ export const createCatalog = bundle => {
     getPestThumbnailKey,
     getPestsOfKind,
     getProduct,
+    getProductCropIds,
+    getProductCropPests,
     getProductEfficacy,
     getProductGroups,
     getProductIngredients,

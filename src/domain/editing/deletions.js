@@ -1,6 +1,5 @@
 import { getRemovalEdits } from '../draft/references';
 import { sortByName } from '../sorting';
-import { getCropProducts, getProductCropIds } from './targets';
 
 export const deletePest = (catalog, id) =>
   getRemovalEdits(catalog.bundle, 'pests', id);
@@ -12,10 +11,11 @@ export const deleteProduct = (catalog, id) =>
 export const deleteCrop = (catalog, id) => [
   ...getRemovalEdits(catalog.bundle, 'crops', id),
   // The cascade misses a product that belongs to the crop by its targets alone.
-  ...getCropProducts(catalog, id)
+  ...catalog
+    .getCropProducts(id)
     .filter(
       product =>
-        !product.cropId && getProductCropIds(catalog, product).length === 1,
+        !product.cropId && catalog.getProductCropIds(product).length === 1,
     )
     .flatMap(product => deleteProduct(catalog, product.id))
     .filter(edit => edit.table !== 'productTargets'),

@@ -1,5 +1,4 @@
 import { SCHEME_BY_KIND, normalizeGroupCode } from '../groups';
-import { getIngredientPests } from '../search/listings';
 import { sortByName } from '../sorting';
 import { setRating } from './efficacies';
 import { pickFields, saveFields } from './rowEdits';
@@ -8,7 +7,7 @@ const INGREDIENT_FIELDS = ['name', 'groupScheme', 'groupCode', 'fieldEIQ'];
 
 export const readIngredient = (catalog, id) => ({
   ...pickFields(catalog.getIngredient(id), INGREDIENT_FIELDS),
-  ratings: sortByName(getIngredientPests(catalog, id)).map(pest => ({
+  ratings: sortByName(catalog.getIngredientPests(id)).map(pest => ({
     pestId: pest.id,
     rating: catalog.getRating(pest.id, id),
   })),

@@ -5,7 +5,6 @@ import {
   normalizeGroupCode,
   splitGroupCode,
 } from '../groups';
-import { getIngredientPests } from '../search/listings';
 import {
   getChangedValues,
   patchRow,
@@ -38,9 +37,9 @@ const getIngredientSchemes = (catalog, ingredient) =>
     ? [ingredient.groupScheme]
     : [
         null,
-        ...getIngredientPests(catalog, ingredient.id).map(
-          pest => SCHEME_BY_KIND[pest.kind],
-        ),
+        ...catalog
+          .getIngredientPests(ingredient.id)
+          .map(pest => SCHEME_BY_KIND[pest.kind]),
       ];
 
 export const getGroupIngredients = (catalog, group) => {

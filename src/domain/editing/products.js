@@ -6,7 +6,6 @@ import {
   removeRows,
   saveFields,
 } from './rowEdits';
-import { getProductCropIds } from './targets';
 
 /** The fields that are the same on every crop. */
 const IDENTITY_FIELDS = [
@@ -76,7 +75,8 @@ const saveLinks = (catalog, { table, field, productId, ids, initialIds }) => {
 
 /** Gives each crop but `cropId` its own copy of a product that has no `cropId`. */
 const splitOffOtherCrops = (catalog, product, cropId, createId) =>
-  getProductCropIds(catalog, product)
+  catalog
+    .getProductCropIds(product)
     .filter(otherCropId => otherCropId !== cropId)
     .flatMap(otherCropId => {
       const productId = createId();

@@ -7,23 +7,8 @@ export const findTarget = (catalog, productId, pestId) =>
     .findRows('productTargets', 'productId', productId)
     .find(target => target.pestId === pestId);
 
-/** Returns the crops that the product's directions are for: one, if it has `cropId`. */
-export const getProductCropIds = (catalog, product) =>
-  product.cropId
-    ? [product.cropId]
-    : [
-        ...new Set(
-          catalog.getProductPests(product.id).map(pest => pest.cropId),
-        ),
-      ];
-
 export const isProductOnCrop = (catalog, product, cropId) =>
-  getProductCropIds(catalog, product).includes(cropId);
-
-export const getCropProducts = (catalog, cropId) =>
-  catalog.bundle.tradeProducts.filter(product =>
-    isProductOnCrop(catalog, product, cropId),
-  );
+  catalog.getProductCropIds(product).includes(cropId);
 
 /**
  * Returns what can be added to the pest, or without `pestId` to the crop: the
@@ -31,7 +16,7 @@ export const getCropProducts = (catalog, cropId) =>
  */
 export const getAddableProducts = (catalog, cropId, pestId) => {
   const getNameKey = product => foldText(product.name);
-  const cropProducts = getCropProducts(catalog, cropId);
+  const cropProducts = catalog.getCropProducts(cropId);
   const cropNameKeys = new Set(cropProducts.map(getNameKey));
   const otherProducts = catalog.bundle.tradeProducts.filter(
     product => !cropNameKeys.has(getNameKey(product)),

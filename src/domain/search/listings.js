@@ -9,24 +9,6 @@ export const sortCrops = (catalog, cropIds, currentCropId) =>
     crop => (crop.id === currentCropId ? 0 : 1),
   );
 
-/** Returns the crops that the directions of the row `product` apply to. */
-export const getProductCropIds = (catalog, product) =>
-  product.cropId
-    ? [product.cropId]
-    : catalog.getProductPests(product.id).map(pest => pest.cropId);
-
-/** Returns the pests whose ingredient table lists `ingredientId`. */
-export const getIngredientPests = (catalog, ingredientId) => [
-  ...new Set([
-    ...catalog
-      .findRows('efficacies', 'ingredientId', ingredientId)
-      .map(efficacy => catalog.getPest(efficacy.pestId)),
-    ...catalog
-      .getIngredientProducts(ingredientId)
-      .flatMap(product => catalog.getProductPests(product.id)),
-  ]),
-];
-
 /** Returns the groups of `ingredient`, under each scheme that `pests` imply. */
 export const getListedGroups = (catalog, ingredient, pests) =>
   uniqueBy(
@@ -45,17 +27,15 @@ export const getProductListings = (catalog, productName, currentCropId) => {
   const products = catalog.bundle.tradeProducts.filter(
     product => getNameKey(product.name) === nameKey,
   );
-  const cropIds = products.flatMap(item => getProductCropIds(catalog, item));
+  const cropIds = products.flatMap(item => catalog.getProductCropIds(item));
   return sortCrops(catalog, cropIds, currentCropId).flatMap(crop =>
     products
-      .filter(product => getProductCropIds(catalog, product).includes(crop.id))
+      .filter(product => catalog.getProductCropIds(product).includes(crop.id))
       .map(product => ({
         crop,
         product,
         pests: sortByEditorOrder(
-          catalog
-            .getProductPests(product.id)
-            .filter(pest => pest.cropId === crop.id),
+          catalog.getProductCropPests(product.id, crop.id),
         ),
       })),
   );
@@ -67,7 +47,7 @@ export const getProductListings = (catalog, productName, currentCropId) => {
  */
 export const getIngredientListings = (catalog, ingredientId, currentCropId) => {
   const targetsByCropId = groupBy(
-    sortByName(getIngredientPests(catalog, ingredientId)).map(pest => ({
+    sortByName(catalog.getIngredientPests(ingredientId)).map(pest => ({
       pest,
       rating: catalog.getRating(pest.id, ingredientId),
     })),

@@ -2,11 +2,7 @@ import MiniSearch from 'minisearch';
 import { memoize } from '../../utils/memoize';
 import { foldText } from '../sorting';
 import { getNameKey } from '../sprayLog/records';
-import {
-  getIngredientPests,
-  getListedGroups,
-  getProductCropIds,
-} from './listings';
+import { getListedGroups } from './listings';
 import { getPestTexts } from './pestText';
 import { getCompounds, getStem, splitWords } from './words';
 
@@ -51,7 +47,7 @@ const createPestEntry = pest => ({
 });
 
 const createIngredientEntry = (catalog, ingredient) => {
-  const pests = getIngredientPests(catalog, ingredient.id);
+  const pests = catalog.getIngredientPests(ingredient.id);
   return {
     id: `ingredient:${ingredient.id}`,
     type: 'ingredient',
@@ -101,7 +97,7 @@ function* collectEntries(catalog, entries) {
     yield;
   }
   for (const product of tradeProducts) {
-    const cropIds = getProductCropIds(catalog, product);
+    const cropIds = catalog.getProductCropIds(product);
     if (cropIds.length > 0) {
       addProductRow(entries, product, cropIds);
     }

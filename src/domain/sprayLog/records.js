@@ -1,6 +1,6 @@
 import { uniqueBy } from '../../utils/collections';
 import { getPhi, getRei } from '../intervals';
-import { foldText, sortByName } from '../sorting';
+import { foldText } from '../sorting';
 import { hasUnknownGroup } from '../spray/rotation';
 
 /**
@@ -51,25 +51,11 @@ export const findNamesake = (blocks, { id, name, cropId }) =>
       getNameKey(other.name) === getNameKey(name),
   );
 
-/** Returns the products that have directions for `cropId`, by name. */
-export const getCropProducts = (catalog, cropId) =>
-  sortByName([
-    ...new Set([
-      ...catalog.findRows('tradeProducts', 'cropId', cropId),
-      ...catalog
-        .getCropPests(cropId)
-        .flatMap(pest => catalog.getPestProducts(pest.id)),
-    ]),
-  ]);
-
-export const getProductCropPests = (catalog, productId, cropId) =>
-  catalog.getProductPests(productId).filter(pest => pest.cropId === cropId);
-
 /** Returns the record's own copy of a catalog product on `cropId`. */
 export const copyProduct = (catalog, productId, cropId) => {
   const product = catalog.getProduct(productId);
   const ingredients = catalog.getProductIngredients(productId);
-  const pests = getProductCropPests(catalog, productId, cropId);
+  const pests = catalog.getProductCropPests(productId, cropId);
   const kinds = [...new Set(pests.map(pest => pest.kind))];
   const groups = (kinds.length > 0 ? kinds : [undefined]).flatMap(kind =>
     catalog.getProductGroups(productId, kind),

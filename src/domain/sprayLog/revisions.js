@@ -1,7 +1,7 @@
 import { groupBy, indexBy } from '../../utils/collections';
 import { memoize } from '../../utils/memoize';
 import { getPhi, getRei } from '../intervals';
-import { getCropProducts, getNameKey } from './records';
+import { getNameKey } from './records';
 import {
   getIntervalEnd,
   getLongerAmount,
@@ -49,7 +49,7 @@ const addRevision = (interval, { amount, note }) => {
 // a missing id falls back to the crop's products of that name.
 const createDirectionsFinder = catalog => {
   const getIndexes = memoize(cropId => {
-    const products = getCropProducts(catalog, cropId);
+    const products = catalog.getCropProducts(cropId);
     const productsByName = groupBy(products, item => getNameKey(item.name));
     return {
       byId: groupBy(products, item => item.id),

@@ -1,8 +1,5 @@
 import { createCatalog } from '../../../src/domain/catalog';
-import {
-  copyProduct,
-  getCropProducts,
-} from '../../../src/domain/sprayLog/records';
+import { copyProduct } from '../../../src/domain/sprayLog/records';
 import { createBundle } from '../../fixtures/bundle';
 import { createRecordedProduct } from '../../fixtures/sprayLog';
 
@@ -41,7 +38,7 @@ test.each([
   ['with', catalog],
   ['without', createSpecOnlyCatalog()],
 ])('a crop lists only its own products, %s cropId', (_, source) => {
-  expect(getCropProducts(source, 'apple').map(({ id }) => id)).toEqual([
+  expect(source.getCropProducts('apple').map(({ id }) => id)).toEqual([
     'captan-apple',
   ]);
 });

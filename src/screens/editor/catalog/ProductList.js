@@ -1,10 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { movePestProduct } from '../../../domain/editing/reorder';
-import {
-  getAddableProducts,
-  getCropProducts,
-} from '../../../domain/editing/targets';
+import { getAddableProducts } from '../../../domain/editing/targets';
 import { sortByName } from '../../../domain/sorting';
 import AddProductSheet from './AddProductSheet';
 import EditorList from './EditorList';
@@ -22,7 +19,7 @@ const ProductList = ({ cropId, pest, header }) => {
   const pestId = pest?.id;
   const products = pest
     ? catalog.getPestProducts(pestId)
-    : sortByName(getCropProducts(catalog, cropId));
+    : sortByName(catalog.getCropProducts(cropId));
 
   const rows = products.map(product => ({
     key: product.id,

@@ -1,8 +1,7 @@
-import { getProductCropIds } from '../../../domain/editing/targets';
-
 /** Returns the names of the crops that the product's directions are for. */
 export const formatProductCrops = (catalog, product) =>
-  getProductCropIds(catalog, product)
+  catalog
+    .getProductCropIds(product)
     .map(cropId => catalog.getCrop(cropId).name)
     .join(', ');
 

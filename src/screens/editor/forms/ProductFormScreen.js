@@ -10,7 +10,6 @@ import {
   readProduct,
   saveProduct,
 } from '../../../domain/editing/products';
-import { getProductCropIds } from '../../../domain/editing/targets';
 import { FIELD_RULES } from '../../../domain/validation/fieldRules';
 import { formatProductCrops } from '../catalog/productText';
 import { useDeletion } from '../catalog/useDeletion';
@@ -45,8 +44,7 @@ const ProductFormScreen = ({ route: { params = {} } }) => {
   const [storedValues] = useState(() => readRouteProduct(baseCatalog, params));
   const product = baseCatalog.getProduct(id);
   const cropName = baseCatalog.getCrop(storedValues.cropId)?.name;
-  const isShared =
-    product && getProductCropIds(baseCatalog, product).length > 1;
+  const isShared = product && baseCatalog.getProductCropIds(product).length > 1;
   const form = useEditorForm({
     baseCatalog,
     rules: FIELD_RULES.tradeProducts,

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import IconButton from '../../../components/IconButton';
 import { moveCrop } from '../../../domain/editing/reorder';
-import { getCropProducts } from '../../../domain/editing/targets';
 import { selectPublishedBundle } from '../../../store/bundle';
 import EditorList from '../catalog/EditorList';
 import ListScreen from '../catalog/ListScreen';
@@ -23,7 +22,7 @@ const EditorHomeScreen = ({ navigation }) => {
     subtitle: [
       t('lists.pestCount', { count: catalog.getCropPests(crop.id).length }),
       t('lists.productCount', {
-        count: getCropProducts(catalog, crop.id).length,
+        count: catalog.getCropProducts(crop.id).length,
       }),
     ].join(' · '),
     leading: (

@@ -12,7 +12,6 @@ import Screen from '../../../components/Screen';
 import WrapRow from '../../../components/WrapRow';
 import {
   getIngredientListings,
-  getIngredientPests,
   getListedGroups,
 } from '../../../domain/search/listings';
 import { useCatalog } from '../../../hooks/useCatalog';
@@ -22,7 +21,7 @@ import ListingCard from './ListingCard';
 const IngredientSummary = ({ ingredient }) => {
   const { t } = useTranslation('reader');
   const catalog = useCatalog();
-  const pests = getIngredientPests(catalog, ingredient.id);
+  const pests = catalog.getIngredientPests(ingredient.id);
   const groups = getListedGroups(catalog, ingredient, pests);
   const details = [
     ...groups.map(group => group.label),

@@ -11,8 +11,6 @@ import { createProductEntry } from '../../../../domain/sprayLog/recordForm';
 import {
   copyProduct,
   createUnlistedProduct,
-  getCropProducts,
-  getProductCropPests,
 } from '../../../../domain/sprayLog/records';
 import { formatInterval } from '../../../../i18n/format';
 import { selectPublishedCatalog } from '../../../../store/bundle';
@@ -24,7 +22,7 @@ const ProductSheet = ({ excludedIds, onAdd, onClose }) => {
   const t = useSprayLogText();
   const catalog = useSelector(selectPublishedCatalog);
   const cropId = useWatch({ name: 'cropId' });
-  const products = getCropProducts(catalog, cropId);
+  const products = catalog.getCropProducts(cropId);
   const productsByName = groupBy(products, product => product.name);
 
   // Pests tell apart two sets of directions under one name.
@@ -34,7 +32,8 @@ const ProductSheet = ({ excludedIds, onAdd, onClose }) => {
       `PHI ${formatInterval(getPhi(product))}`,
       `REI ${formatInterval(getRei(product))}`,
       productsByName.get(product.name).length > 1 &&
-        getProductCropPests(catalog, product.id, cropId)
+        catalog
+          .getProductCropPests(product.id, cropId)
           .map(pest => pest.name)
           .join(', '),
     ]
