@@ -1,4 +1,4 @@
-"""Validation of MP3 and AAC uploads."""
+"""Validation of MP3 and AAC uploads, and removal of metadata that can hold a location."""
 
 from dataclasses import dataclass
 from io import BytesIO
@@ -17,6 +17,8 @@ FORMATS = {
     "mov": ("mp4", "audio/mp4"),
 }
 CODECS = ("mp3", "aac")
+# The ID3v1 fields, which credit a clip, and the encoder's name.
+CREDIT_TAGS = {"album", "artist", "comment", "date", "encoder", "genre", "title", "track"}
 # Encoders pad a clip, so one cut at the limit measures slightly more.
 ENCODER_PADDING_SECONDS = 0.25
 UNSUPPORTED_MESSAGE = "The file is not a JPEG image, or MP3 or AAC audio."
@@ -38,9 +40,10 @@ def read_audio(content: bytes) -> AudioClip:
             check_streams(container)
             muxer_name, content_type = FORMATS[container.format.name.split(",")[0]]
             duration_seconds = measure_duration(container)
-            has_cover_art = bool(container.streams.video)
-        if has_cover_art:
-            content = remove_cover_art(content, muxer_name)
+            # Phones record MP4, with coordinates in a box or a street address as the title.
+            may_hold_location = muxer_name == "mp4" or not has_only_credit_tags(container)
+        if may_hold_location:
+            content = remove_metadata(content, muxer_name)
     except (av.FFmpegError, ValueError, OverflowError) as error:
         raise RefusedMediaError("unsupported_media", UNSUPPORTED_MESSAGE) from error
     return AudioClip(content, content_type, duration_seconds)
@@ -76,8 +79,14 @@ def measure_duration(container: InputContainer) -> float:
     return round(duration_seconds, 3)
 
 
-def remove_cover_art(content: bytes, muxer_name: str) -> bytes:
-    """Copy the audio packets alone. Cover art is a photo and may carry its location."""
+def has_only_credit_tags(container: InputContainer) -> bool:
+    """Return whether there is no cover art, no chapter and no tag outside `CREDIT_TAGS`."""
+    has_other_content = len(container.streams) > 1 or bool(container.chapters())
+    return not has_other_content and container.metadata.keys() <= CREDIT_TAGS
+
+
+def remove_metadata(content: bytes, muxer_name: str) -> bytes:
+    """Copy the audio packets into a new container, without re-encoding them."""
     output = BytesIO()
     with open_container(content) as source, av.open(output, "w", format=muxer_name) as target:
         source_stream = source.streams.audio[0]

@@ -43,9 +43,10 @@ def decode_image(response):
     return Image.open(BytesIO(response.content))
 
 
-def create_audio(seconds=1, container_format="mp3", codec="mp3"):
+def create_audio(seconds=1, container_format="mp3", codec="mp3", tags=None, options=None):
     output = BytesIO()
-    with av.open(output, "w", format=container_format) as container:
+    with av.open(output, "w", format=container_format, options=options) as container:
+        container.metadata.update(tags or {})
         stream = container.add_stream(codec, rate=SAMPLE_RATE, layout="mono")
         frame = av.AudioFrame("s16", "mono", SAMPLE_RATE * seconds)
         frame.planes[0].update(bytes(frame.planes[0].buffer_size))
