@@ -1,4 +1,4 @@
-"""Validation of the media that a bundle refers to."""
+"""The media that a bundle refers to: validation, and measured audio durations."""
 
 from collections.abc import Iterator, Mapping
 from typing import NamedTuple
@@ -8,6 +8,9 @@ from petalfall.errors import Issue
 from petalfall.media.errors import RefusedMediaError, create_missing_media_issue
 from petalfall.media.models import MediaFile
 from petalfall.media.schemas import MediaKind
+
+# Clients round, and differ on whether the encoder's padding counts.
+DURATION_TOLERANCE_SECONDS = 1
 
 
 class MediaReference(NamedTuple):
@@ -48,3 +51,14 @@ def find_media_issues(
         yield locate_issue(issue.model_copy(update={"field": field}), bundle, table_name, row_index)
     referenced_keys = {reference.key for reference in references}
     yield from (issue for key, issue in refusals.items() if key not in referenced_keys)
+
+
+def correct_audio_seconds(bundle: RawBundle, files: Mapping[str, MediaFile]) -> None:
+    """Replace each `audioSeconds` that contradicts the measured duration of its file."""
+    for row in bundle["pestContents"]:
+        file, stated_seconds = files.get(row.get("audioKey")), row.get("audioSeconds")
+        if file is None or file.duration_seconds is None or stated_seconds is None:
+            continue
+        measured_seconds = round(file.duration_seconds)
+        if abs(stated_seconds - measured_seconds) > DURATION_TOLERANCE_SECONDS:
+            row["audioSeconds"] = measured_seconds

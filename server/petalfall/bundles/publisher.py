@@ -6,12 +6,16 @@ import threading
 from collections.abc import Iterable
 from datetime import UTC, datetime, timedelta
 
-from petalfall.bundles.media_references import find_media_issues, list_media_references
+from petalfall.bundles.media_references import (
+    correct_audio_seconds,
+    find_media_issues,
+    list_media_references,
+)
 from petalfall.bundles.models import BundleVersion
 from petalfall.bundles.service import BundleService, decode_version
 from petalfall.bundles.tables import RawBundle
 from petalfall.bundles.validation import create_json_error, parse_bundle, raise_issues
-from petalfall.errors import ConflictError
+from petalfall.errors import ConflictError, Issue
 from petalfall.media.errors import RefusedMediaError
 from petalfall.media.service import MediaBatch, MediaService
 from petalfall.notifications.receipts import ReceiptService
@@ -31,6 +35,17 @@ def encode_bundle(bundle: RawBundle, published_at: str) -> bytes:
         raise create_json_error(str(error)) from error
 
 
+def stage_uploads(uploads: Iterable[Upload], batch: MediaBatch) -> dict[str, Issue]:
+    """Add `uploads` to `batch`, and return the refusals by media key."""
+    refusals = {}
+    for key, content in uploads:
+        try:
+            batch.add_upload(key, content)
+        except RefusedMediaError as error:
+            refusals[key] = error.create_issue(key)
+    return refusals
+
+
 class Publisher:
     def __init__(
         self, bundles: BundleService, media: MediaService, receipts: ReceiptService
@@ -43,9 +58,15 @@ class Publisher:
     def publish_bundle(self, body: bytes, uploads: Iterable[Upload]) -> Manifest:
         with self._lock:
             bundle = parse_bundle(body)
-            self._check_version(bundle)
+            references = list_media_references(bundle)
             with self._media.open_batch() as batch:
-                self._stage_media(bundle, uploads, batch)
+                files = self._media.find_files({reference.key for reference in references})
+                # First, so that a retry equals the corrected bundle that its version holds.
+                correct_audio_seconds(bundle, files)
+                self._check_version(bundle)
+                refusals = stage_uploads(uploads, batch)
+                raise_issues(find_media_issues(bundle, references, files | batch.files, refusals))
+                correct_audio_seconds(bundle, batch.files)
                 row = self._create_version(bundle)
                 self._media.commit_batch(batch, [row, *self._receipts.create_receipts(row)])
             published = self._bundles.latest = decode_version(row)
@@ -68,17 +89,6 @@ class Publisher:
                 raise ConflictError("already_published", message, manifest=manifest)
         message = f"The next version is {next_version}, not {version}."
         raise ConflictError("version_conflict", message, manifest=manifest)
-
-    def _stage_media(self, bundle: RawBundle, uploads: Iterable[Upload], batch: MediaBatch) -> None:
-        refusals = {}
-        for key, content in uploads:
-            try:
-                batch.add_upload(key, content)
-            except RefusedMediaError as error:
-                refusals[key] = error.create_issue(key)
-        references = list_media_references(bundle)
-        files = self._media.find_files({reference.key for reference in references}) | batch.files
-        raise_issues(find_media_issues(bundle, references, files, refusals))
 
     def _create_version(self, bundle: RawBundle) -> BundleVersion:
         time = datetime.now(UTC)

@@ -1,5 +1,6 @@
 """Validation of a bundle's fields, unique keys and references."""
 
+from codecs import BOM_UTF8
 from collections.abc import Iterable, Iterator
 from itertools import islice
 
@@ -15,7 +16,7 @@ from petalfall.issues import MAX_ISSUE_COUNT, convert_validation_error
 def parse_bundle(body: bytes) -> RawBundle:
     """Return the valid bundle in `body` as plain JSON values."""
     try:
-        bundle = from_json(body, allow_inf_nan=False)
+        bundle = from_json(body.removeprefix(BOM_UTF8), allow_inf_nan=False)
     except ValueError as error:
         raise create_json_error(str(error)) from error
     if not isinstance(bundle, dict):

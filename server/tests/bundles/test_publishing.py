@@ -18,6 +18,29 @@ def test_rows_and_unknown_fields_are_served_unchanged(client, editor):
     assert json.dumps(client.get("/bundle/1").json()) == json.dumps(expected)
 
 
+def test_bundle_saved_with_a_byte_order_mark_is_published(client, editor):
+    body = json.dumps(create_bundle(releaseNotes="Día"), ensure_ascii=False).encode("utf-8-sig")
+    assert publish_bundle(editor, body).status_code == 201
+    assert json.loads(client.get("/bundle/1").text)["releaseNotes"] == "Día"
+
+
+def publish_clip(editor, audio_seconds):
+    bundle = create_bundle()
+    bundle["pestContents"][0] |= {"audioKey": "rot.mp3", "audioSeconds": audio_seconds}
+    return publish_bundle(editor, bundle, {"rot.mp3": create_audio(5)})
+
+
+@pytest.mark.parametrize(("stated", "expected"), [(150, 5), (0, 5), (6, 6), (None, None)])
+def test_audio_seconds_that_contradict_the_file_are_corrected(client, editor, stated, expected):
+    publish_clip(editor, stated)
+    assert client.get("/bundle/1").json()["pestContents"][0]["audioSeconds"] == expected
+
+
+def test_retry_of_a_corrected_bundle_is_recognized(editor):
+    publish_clip(editor, 150)
+    assert get_error(publish_clip(editor, 150)) == (409, "already_published")
+
+
 def test_server_owns_the_time_and_the_checksum(client, editor):
     publish_bundle(editor, create_bundle(publishedAt="2001-01-01T00:00:00Z", checksum="stale"))
     bundle = client.get("/bundle/1").json()
