@@ -7,7 +7,6 @@ from argparse import ArgumentParser, ArgumentTypeError, Namespace
 from pathlib import Path
 from typing import TypeVar
 
-from alembic.util import CommandError
 from pydantic import ValidationError
 from sqlalchemy.exc import SQLAlchemyError
 
@@ -114,7 +113,7 @@ def main(argv: list[str] | None = None) -> int:
     arguments = create_parser().parse_args(argv)
     try:
         exit_status: int = arguments.run(arguments)
-    except (DomainError, OSError, SQLAlchemyError, CommandError) as error:
+    except (DomainError, OSError, SQLAlchemyError) as error:
         print(f"error: {error}", file=sys.stderr)
         return 1
     except KeyboardInterrupt:

@@ -1,6 +1,7 @@
 """Settings, read from `PETALFALL_*` environment variables."""
 
 import re
+from ipaddress import ip_network
 from pathlib import Path
 from typing import Annotated, Literal, Self, TypeVar
 
@@ -68,6 +69,17 @@ class Settings(StorageSettings):
         if not re.fullmatch(BCRYPT_HASH_PATTERN, value.get_secret_value()):
             raise ValueError("not a bcrypt hash (in a shell, enclose it in single quotes)")
         return value
+
+    @field_validator("trusted_proxies")
+    @classmethod
+    def check_trusted_proxies(cls, values: list[str]) -> list[str]:
+        # uvicorn accepts any text, and a host name then matches no client.
+        try:
+            for value in values:
+                ip_network(value)
+        except ValueError as error:
+            raise ValueError("expected IP addresses or networks, such as 192.0.2.0/24") from error
+        return values
 
     @model_validator(mode="after")
     def check_mail_settings(self) -> Self:

@@ -5,8 +5,12 @@ from sqlite3 import Connection as SqliteConnection
 
 from alembic import command
 from alembic.config import Config
+from alembic.runtime.migration import MigrationContext
+from alembic.script import ScriptDirectory
 from sqlalchemy import Connection, Engine, create_engine, event, make_url
 from sqlalchemy.orm import DeclarativeBase
+
+from petalfall.errors import ConflictError
 
 
 class Base(DeclarativeBase):
@@ -42,9 +46,24 @@ def create_migration_config() -> Config:
     return config
 
 
+def list_schema_revisions() -> list[str]:
+    """Return the revisions of this release, newest first."""
+    scripts = ScriptDirectory.from_config(create_migration_config()).walk_revisions()
+    return [script.revision for script in scripts]
+
+
+def get_schema_revision(connection: Connection) -> str | None:
+    """Return the database's revision, or None if it was never migrated."""
+    return MigrationContext.configure(connection).get_current_revision()
+
+
 def migrate_database(engine: Engine) -> None:
     """Upgrade the schema to the newest revision in one transaction."""
     config = create_migration_config()
     with engine.begin() as connection:
+        revision = get_schema_revision(connection)
+        if revision is not None and revision not in list_schema_revisions():
+            message = f"Schema revision {revision} is from a newer release. Install that release."
+            raise ConflictError("schema_mismatch", message)
         config.attributes["connection"] = connection
         command.upgrade(config, "head")

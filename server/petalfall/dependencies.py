@@ -28,9 +28,14 @@ class Services:
         self.publisher = Publisher(self.bundles, self.media, self.receipts)
         self.broadcaster = Broadcaster()
 
-    def start(self) -> None:
+    def prepare_storage(self) -> None:
+        """Migrate the database and check the media directory. Idempotent."""
         migrate_database(self.engine)
         self.media.storage.prepare_directories()
+        self.media.check_directory()
+
+    def start(self) -> None:
+        self.prepare_storage()
         self.bundles.reload_latest()
         self.receipts.start()
 

@@ -2,6 +2,7 @@ from sqlalchemy import Double
 from sqlalchemy.orm import Mapped, mapped_column
 
 from petalfall.database import Base
+from petalfall.media.images import VARIANT_LIMITS
 from petalfall.media.schemas import MediaKind
 
 
@@ -19,3 +20,8 @@ class MediaFile(Base):
     @property
     def kind(self) -> MediaKind:
         return "audio" if self.content_type.startswith("audio/") else "image"
+
+    @property
+    def variants(self) -> list[str]:
+        """The names of the files in the storage directory."""
+        return list(VARIANT_LIMITS) if self.kind == "image" else ["full"]

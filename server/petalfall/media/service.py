@@ -8,7 +8,7 @@ from contextlib import contextmanager
 from sqlalchemy import select
 from sqlalchemy.orm import Session, sessionmaker
 
-from petalfall.errors import ConflictError, InvalidInputError, NotFoundError
+from petalfall.errors import ConflictError, InvalidInputError, NotFoundError, UnavailableError
 from petalfall.media.audio import read_audio
 from petalfall.media.errors import RefusedMediaError
 from petalfall.media.images import JPEG_SIGNATURE, create_image_variants
@@ -71,6 +71,17 @@ class MediaService:
         if file := self.find_files([key]).get(key):
             return file
         raise NotFoundError("media_not_found", f"No media has the key {key}.")
+
+    def check_directory(self) -> None:
+        """Refuse an empty media directory beside a database with media: a wrong path or mount."""
+        with self._sessions() as session:
+            has_rows = session.scalar(select(MediaFile.key).limit(1)) is not None
+        if has_rows and not any(self.storage.files_directory.iterdir()):
+            raise UnavailableError(
+                "storage_unavailable",
+                f"The database refers to media, but {self.storage.files_directory} is empty. "
+                "Check PETALFALL_MEDIA_DIRECTORY, or restore a backup.",
+            )
 
     def store_upload(self, key: str, content: bytes) -> tuple[MediaFile, bool]:
         """Return the file, and whether this call created it."""

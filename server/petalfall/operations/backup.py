@@ -11,13 +11,18 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from pathlib import Path
 
-from alembic.runtime.migration import MigrationContext
-from alembic.script import ScriptDirectory
-from sqlalchemy import Connection, Engine, select
+from sqlalchemy import Connection, Engine, make_url, select
+from sqlalchemy.exc import DatabaseError
+from sqlalchemy.orm import Session
 
 from petalfall.config import StorageSettings
-from petalfall.database import create_database_engine, create_migration_config, migrate_database
-from petalfall.errors import ConflictError, InvalidInputError
+from petalfall.database import (
+    create_database_engine,
+    get_schema_revision,
+    list_schema_revisions,
+    migrate_database,
+)
+from petalfall.errors import ConflictError, InvalidInputError, NotFoundError
 from petalfall.media.storage import MediaStorage, sync_path
 from petalfall.models import MediaFile, metadata
 from petalfall.operations.lock import lock_storage
@@ -35,10 +40,14 @@ def open_engine(database_url: str) -> Iterator[Engine]:
         engine.dispose()
 
 
+def get_archived_database_url(directory: Path) -> str:
+    return f"sqlite:///{directory / DATABASE_MEMBER}"
+
+
 @contextmanager
 def open_archived_database(directory: Path) -> Iterator[Connection]:
     """Yield a transaction on the archive's database in `directory`, at the current schema."""
-    with open_engine(f"sqlite:///{directory / DATABASE_MEMBER}") as engine:
+    with open_engine(get_archived_database_url(directory)) as engine:
         migrate_database(engine)
         with engine.begin() as connection:
             yield connection
@@ -52,9 +61,30 @@ def copy_tables(source: Connection, target: Connection) -> None:
             target.execute(table.insert(), [dict(row) for row in partition])
 
 
+def list_media_files(connection: Connection) -> list[MediaFile]:
+    with Session(connection) as session:
+        return list(session.scalars(select(MediaFile)))
+
+
+def check_media_files(files: list[MediaFile], files_directory: Path, source_name: str) -> None:
+    for file in files:
+        for variant in file.variants:
+            if not (files_directory / file.storage_id / variant).is_file():
+                message = f"{source_name} lacks {file.storage_id}/{variant}, of media {file.key}."
+                raise NotFoundError("media_not_found", message)
+
+
+def check_database_exists(database_url: str) -> None:
+    """Refuse an absent SQLite file, which connecting would create."""
+    url = make_url(database_url)
+    path = Path(url.database or "").absolute()
+    if url.get_backend_name() == "sqlite" and not path.is_file():
+        message = f"{path} does not exist. Check PETALFALL_DATABASE_URL."
+        raise NotFoundError("database_not_found", message)
+
+
 def check_schema_revision(connection: Connection) -> None:
-    revision = MigrationContext.configure(connection).get_current_revision()
-    expected = ScriptDirectory.from_config(create_migration_config()).get_current_head()
+    revision, expected = get_schema_revision(connection), list_schema_revisions()[0]
     if revision != expected:
         raise ConflictError(
             "schema_mismatch",
@@ -63,8 +93,9 @@ def check_schema_revision(connection: Connection) -> None:
         )
 
 
-def copy_snapshot(settings: StorageSettings, directory: Path) -> list[str]:
-    """Copy one consistent state of the database into `directory`, and return its storage ids."""
+def copy_snapshot(settings: StorageSettings, directory: Path) -> list[MediaFile]:
+    """Copy one consistent state of the database into `directory`, and return its media rows."""
+    check_database_exists(settings.database_url)
     with open_engine(settings.database_url) as engine, engine.connect() as source:
         # A SQLite transaction in WAL mode is already a snapshot.
         if engine.dialect.name != "sqlite":
@@ -72,7 +103,7 @@ def copy_snapshot(settings: StorageSettings, directory: Path) -> list[str]:
         check_schema_revision(source)
         with open_archived_database(directory) as target:
             copy_tables(source, target)
-            return list(target.scalars(select(MediaFile.storage_id)))
+            return list_media_files(target)
 
 
 def create_backup(settings: StorageSettings, archive_path: Path) -> None:
@@ -83,13 +114,15 @@ def create_backup(settings: StorageSettings, archive_path: Path) -> None:
     files_directory = MediaStorage(settings.media_directory).files_directory
     with tempfile.TemporaryDirectory(dir=archive_path.parent) as directory_name:
         directory = Path(directory_name)
-        storage_ids = copy_snapshot(settings, directory)
+        files = copy_snapshot(settings, directory)
+        check_media_files(files, files_directory, f"{files_directory} (PETALFALL_MEDIA_DIRECTORY)")
         partial_path = directory / "archive.zip"
         with zipfile.ZipFile(partial_path, "w", strict_timestamps=False) as archive:
             archive.write(directory / DATABASE_MEMBER, DATABASE_MEMBER, zipfile.ZIP_DEFLATED)
-            for storage_id in storage_ids:
-                for path in (files_directory / storage_id).iterdir():
-                    archive.write(path, f"{FILES_MEMBER}/{storage_id}/{path.name}")
+            for file in files:
+                for variant in file.variants:
+                    name = f"{file.storage_id}/{variant}"
+                    archive.write(files_directory / name, f"{FILES_MEMBER}/{name}")
         sync_path(partial_path)
         partial_path.rename(archive_path)
     sync_path(archive_path.parent)
@@ -100,9 +133,15 @@ def extract_archive(archive_path: Path, directory: Path) -> None:
     try:
         with zipfile.ZipFile(archive_path) as archive:
             archive.extractall(directory)
-    except (zipfile.BadZipFile, zlib.error, EOFError) as error:
+        with (
+            open_engine(get_archived_database_url(directory)) as engine,
+            engine.connect() as connection,
+        ):
+            revision = get_schema_revision(connection)
+    except (zipfile.BadZipFile, zlib.error, EOFError, DatabaseError) as error:
         raise InvalidInputError("invalid_archive", message) from error
-    if not (directory / DATABASE_MEMBER).is_file():
+    # An absent, empty or foreign database would migrate to one with no content.
+    if revision is None:
         raise InvalidInputError("invalid_archive", message)
 
 
@@ -134,8 +173,10 @@ def restore_backup(settings: StorageSettings, archive_path: Path, *, replace: bo
             with open_archived_database(directory) as source, engine.begin() as target:
                 if not replace:
                     check_empty(target)
-                for storage_id in source.scalars(select(MediaFile.storage_id)):
-                    install_files(directory / FILES_MEMBER, storage_id, storage)
+                files = list_media_files(source)
+                check_media_files(files, directory / FILES_MEMBER, str(archive_path))
+                for file in files:
+                    install_files(directory / FILES_MEMBER, file.storage_id, storage)
                 sync_path(storage.files_directory)
                 for table in reversed(metadata.sorted_tables):
                     target.execute(table.delete())

@@ -63,7 +63,11 @@ def create_server_config(app: FastAPI, trusted_proxies: list[str]) -> uvicorn.Co
 def run_server(settings: Settings, host: str, port: int) -> None:
     logging.basicConfig(format="%(levelname)s: %(name)s: %(message)s")
     raise_open_file_limit()
-    config = create_server_config(create_app(settings), settings.trusted_proxies)
-    shorten_interpreter_pauses()
-    with lock_storage(settings), open_listener(host, port) as listener:
-        uvicorn.Server(config).run(sockets=[listener])
+    app = create_app(settings)
+    config = create_server_config(app, settings.trusted_proxies)
+    with lock_storage(settings):
+        # Before listening: uvicorn would report a failure with a traceback.
+        app.state.services.prepare_storage()
+        with open_listener(host, port) as listener:
+            shorten_interpreter_pauses()
+            uvicorn.Server(config).run(sockets=[listener])

@@ -1,4 +1,4 @@
-import shutil
+import zipfile
 
 import pytest
 
@@ -99,6 +99,29 @@ def test_damaged_archive_changes_nothing(checksums, settings, archive, run_comma
     assert read_stored_checksums(settings) == checksums
 
 
+@pytest.mark.parametrize(
+    "edit_members",
+    [
+        lambda members: members | {"database.sqlite": b""},
+        lambda members: members | {"database.sqlite": b"text"},
+        lambda members: {f"backup/{name}": members[name] for name in members},
+        lambda members: {name: members[name] for name in members if "thumbnail" not in name},
+    ],
+    ids=["empty database", "unreadable database", "nested directory", "missing thumbnail"],
+)
+def test_incomplete_archive_changes_nothing(
+    checksums, settings, archive, run_command, capsys, edit_members
+):
+    with zipfile.ZipFile(archive) as source:
+        members = {name: source.read(name) for name in source.namelist()}
+    with zipfile.ZipFile(archive, "w") as target:
+        for name, content in edit_members(members).items():
+            target.writestr(name, content)
+    assert run_command(settings, "restore", archive, "--replace") == 1
+    assert str(archive) in capsys.readouterr().err
+    assert read_stored_checksums(settings) == checksums
+
+
 @pytest.mark.usefixtures("checksums")
 def test_backup_never_overwrites_a_file(settings, archive, run_command):
     archive.write_text("earlier")
@@ -107,13 +130,20 @@ def test_backup_never_overwrites_a_file(settings, archive, run_command):
 
 
 @pytest.mark.usefixtures("checksums")
-def test_backup_fails_when_media_is_missing(settings, archive, run_command):
+def test_backup_fails_when_a_media_file_is_missing(settings, archive, run_command, capsys):
     archive.unlink()
-    shutil.rmtree(settings.media_directory)
+    next(settings.media_directory.glob("files/*/thumbnail")).unlink()
     assert run_command(settings, "backup", archive) == 1
+    assert "rot.jpg" in capsys.readouterr().err
     assert not archive.exists()
 
 
 def test_backup_of_a_database_that_was_never_served_fails(settings, archive, run_command, capsys):
     assert run_command(settings, "backup", archive) == 1
     assert "PETALFALL_DATABASE_URL" in capsys.readouterr().err
+
+
+def test_backup_of_an_absent_database_does_not_create_it(tmp_path, archive, run_command):
+    settings = create_settings(f"sqlite:///{tmp_path}/absent/a.sqlite", tmp_path / "media")
+    assert run_command(settings, "backup", archive) == 1
+    assert not (tmp_path / "absent").exists()

@@ -8,6 +8,7 @@ from petalfall.auth.passphrases import verify_passphrase
 from petalfall.cli import main
 from petalfall.config import Settings
 from petalfall.operations.lock import lock_storage
+from tests.support.media import create_jpeg
 from tests.support.process import get_variables
 
 
@@ -37,6 +38,7 @@ def test_serve_without_secrets_says_how_to_make_them(capsys):
         ("PETALFALL_DATABASE_URL", "sqlite:///:memory:"),
         ("PETALFALL_DATABASE_URL", "mysql://editor:secret@localhost/petalfall"),
         ("PETALFALL_DATABASE_URL", "petalfall.sqlite"),
+        ("PETALFALL_TRUSTED_PROXIES", "proxy.example.org"),
         ("PETALFALL_MAIL_HOST", "mail.example.org"),
         ("PETALFALL_MAIL_SENDER", "a@example.org\nBcc: b@example.org"),
     ],
@@ -64,6 +66,29 @@ def test_port_in_use_is_reported(settings, run_command, capsys):
     with socket.create_server(("127.0.0.1", 0)) as listener:
         assert run_command(settings, "serve", "--port", listener.getsockname()[1]) == 1
     assert "in use" in capsys.readouterr().err
+
+
+def test_unreadable_database_is_reported_before_listening(set_variables, tmp_path, capsys):
+    (tmp_path / "damaged").write_text("damaged")
+    set_variables(PETALFALL_DATABASE_URL=f"sqlite:///{tmp_path}/damaged")
+    assert main(["serve", "--port", "0"]) == 1
+    output = capsys.readouterr()
+    assert output.out == ""
+    assert "not a database" in output.err
+
+
+def test_database_of_a_newer_release_is_refused(client, settings, run_command, capsys):
+    with client.app.state.services.engine.begin() as connection:
+        connection.exec_driver_sql("UPDATE alembic_version SET version_num = '9999'")
+    assert run_command(settings, "serve", "--port", 0) == 1
+    assert "9999 is from a newer release" in capsys.readouterr().err
+
+
+def test_wrong_media_directory_is_refused(editor, set_variables, tmp_path, capsys):
+    editor.put("/media/rot.jpg", content=create_jpeg())
+    set_variables(PETALFALL_MEDIA_DIRECTORY=str(tmp_path / "other"))
+    assert main(["serve", "--port", "0"]) == 1
+    assert "PETALFALL_MEDIA_DIRECTORY" in capsys.readouterr().err
 
 
 def test_hash_passphrase_prints_a_hash_of_standard_input(monkeypatch, capsys):

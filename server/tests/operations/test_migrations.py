@@ -7,9 +7,8 @@ from pathlib import Path
 import pytest
 from alembic.autogenerate import compare_metadata
 from alembic.runtime.migration import MigrationContext
-from alembic.script import ScriptDirectory
 
-from petalfall.database import create_migration_config
+from petalfall.database import list_schema_revisions
 from petalfall.models import metadata
 from tests.support.api import publish_bundle
 from tests.support.bundles import create_bundle
@@ -31,8 +30,8 @@ def test_migrations_produce_the_models(client):
 
 
 def test_every_schema_revision_has_a_stored_sample():
-    revisions = ScriptDirectory.from_config(create_migration_config()).walk_revisions()
-    assert {path.stem for path in ARCHIVES} == {f"schema-{item.revision}" for item in revisions}
+    expected = {f"schema-{revision}" for revision in list_schema_revisions()}
+    assert {path.stem for path in ARCHIVES} == expected
 
 
 @pytest.mark.parametrize("archive", ARCHIVES, ids=lambda path: path.stem)
