@@ -7,7 +7,7 @@ import pytest
 
 from tests.support.api import publish_bundle
 from tests.support.bundles import create_bundle
-from tests.support.process import SERVER_DIRECTORY, start_process
+from tests.support.process import SERVER_DIRECTORY, TIMEOUT_SECONDS, start_process
 
 
 @pytest.fixture(scope="module")
@@ -66,4 +66,4 @@ def test_bad_checksum_serves_valid_json_with_another_hash(stand_in):
 def test_slow_fault_makes_the_client_time_out(stand_in, fault):
     configure(stand_in, fault=fault)
     with pytest.raises(httpx.ReadTimeout):
-        stand_in.get("/bundle/1", timeout=0.1)
+        stand_in.get("/bundle/1", timeout=httpx.Timeout(TIMEOUT_SECONDS, read=0.1))

@@ -37,7 +37,11 @@ def get_variables(settings):
 
 
 def create_client(url, **options):
-    return httpx.Client(base_url=url, timeout=TIMEOUT_SECONDS, trust_env=False, **options)
+    # httpx and uvicorn both default to 5 s, so a request could race the server's close.
+    limits = httpx.Limits(keepalive_expiry=1)
+    return httpx.Client(
+        base_url=url, timeout=TIMEOUT_SECONDS, limits=limits, trust_env=False, **options
+    )
 
 
 @contextmanager
