@@ -16,6 +16,8 @@ const getTableIndexes = memoizeWeakly(rows =>
   memoize(field => groupBy(rows, row => row[field])),
 );
 
+const getIdIndex = memoizeWeakly(rows => indexBy(rows, row => row.id));
+
 const getGroupIndex = memoizeWeakly(modeGroups =>
   indexBy(modeGroups, group =>
     getGroupKey(group.scheme, normalizeGroupCode(group.code)),
@@ -30,10 +32,10 @@ export const createCatalog = bundle => {
   const findRows = (table, field, value) =>
     getTableIndexes(bundle[table])(field).get(value) ?? NO_ROWS;
 
-  const getCrop = id => findRows('crops', 'id', id)[0];
-  const getPest = id => findRows('pests', 'id', id)[0];
-  const getIngredient = id => findRows('activeIngredients', 'id', id)[0];
-  const getProduct = id => findRows('tradeProducts', 'id', id)[0];
+  const getCrop = id => getIdIndex(bundle.crops).get(id);
+  const getPest = id => getIdIndex(bundle.pests).get(id);
+  const getIngredient = id => getIdIndex(bundle.activeIngredients).get(id);
+  const getProduct = id => getIdIndex(bundle.tradeProducts).get(id);
   const getPestContent = pestId =>
     findRows('pestContents', 'pestId', pestId)[0];
 

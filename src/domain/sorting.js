@@ -42,7 +42,14 @@ export const sortBy = (items, getSortKey, direction = 'ascending') => {
   if (direction === 'descending') {
     keys.reverse();
   }
-  return keys.flatMap(key => itemsByKey.get(key)).concat(unkeyedItems);
+  // A loop, because flatMap takes as long as the sort itself without a JIT.
+  const sortedItems = [];
+  for (const key of keys) {
+    for (const item of itemsByKey.get(key)) {
+      sortedItems.push(item);
+    }
+  }
+  return sortedItems.concat(unkeyedItems);
 };
 
 export const sortByName = items =>

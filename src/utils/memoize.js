@@ -1,21 +1,14 @@
-/** Caches every result of `compute` by its one argument, which may be absent. */
-export const memoize = compute => {
-  const results = new Map();
-  return argument => {
-    if (!results.has(argument)) {
-      results.set(argument, compute(argument));
-    }
-    return results.get(argument);
-  };
+const cacheResults = (results, compute) => argument => {
+  let result = results.get(argument);
+  if (result === undefined) {
+    result = compute(argument);
+    results.set(argument, result);
+  }
+  return result;
 };
 
+/** Caches each defined result of `compute` by its one argument, which may be absent. */
+export const memoize = compute => cacheResults(new Map(), compute);
+
 /** Like `memoize`, for an object argument that may be garbage-collected. */
-export const memoizeWeakly = compute => {
-  const results = new WeakMap();
-  return argument => {
-    if (!results.has(argument)) {
-      results.set(argument, compute(argument));
-    }
-    return results.get(argument);
-  };
-};
+export const memoizeWeakly = compute => cacheResults(new WeakMap(), compute);
