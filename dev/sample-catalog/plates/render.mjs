@@ -5,8 +5,8 @@ import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import { launchChromium } from '../../chromium.mjs';
-import { seedRandom } from './shared/random.mjs';
-import { HEIGHT, WIDTH } from './shared/svg.mjs';
+import { seedRandom } from './drawing/random.mjs';
+import { HEIGHT, WIDTH } from './drawing/svg.mjs';
 
 const PLATES_DIRECTORY = path.dirname(fileURLToPath(import.meta.url));
 const OUTPUT_DIRECTORY = path.join(PLATES_DIRECTORY, '..', 'media');

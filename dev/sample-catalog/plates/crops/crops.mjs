@@ -3,22 +3,22 @@ import {
   drawGrape,
   drawGrapeCluster,
   drawStrawberry,
-} from '../shared/berries.mjs';
-import { drawBlossom } from '../shared/blossom.mjs';
+} from '../drawing/berries.mjs';
+import { drawBlossom } from '../drawing/blossom.mjs';
 import {
   drawBranch,
   drawGrapeLeaf,
   drawLeaf,
   drawStem,
-} from '../shared/foliage.mjs';
-import { drawApple, drawPeach, drawPear } from '../shared/fruit.mjs';
-import { castShadow, drawGlow } from '../shared/shading.mjs';
+} from '../drawing/foliage.mjs';
+import { drawApple, drawPeach, drawPear } from '../drawing/fruit.mjs';
+import { castShadow, drawGlow } from '../drawing/shading.mjs';
 import {
   fillPath,
   FRAME_PATH,
   groupMarkup,
   strokePath,
-} from '../shared/svg.mjs';
+} from '../drawing/svg.mjs';
 
 const RED_GRAPE_COLORS = ['#b873ab', '#76306f', '#3a123f'];
 

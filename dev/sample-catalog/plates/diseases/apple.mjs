@@ -1,13 +1,13 @@
-import { drawBranch, drawLeaf, drawStem } from '../shared/foliage.mjs';
-import { drawApple } from '../shared/fruit.mjs';
-import { parsePoints } from '../shared/geometry.mjs';
+import { drawBranch, drawLeaf, drawStem } from '../drawing/foliage.mjs';
+import { drawApple } from '../drawing/fruit.mjs';
+import { parsePoints } from '../drawing/geometry.mjs';
 import {
   castShadow,
   drawGlow,
   drawSpeckles,
   embossGroup,
   roughenGroup,
-} from '../shared/shading.mjs';
+} from '../drawing/shading.mjs';
 import {
   createTransform,
   drawCrack,

@@ -1,6 +1,6 @@
-import { drawBranch } from '../shared/foliage.mjs';
-import { getRandom } from '../shared/random.mjs';
-import { castShadow, drawSolid, roughenGroup } from '../shared/shading.mjs';
+import { drawBranch } from '../drawing/foliage.mjs';
+import { getRandom } from '../drawing/random.mjs';
+import { castShadow, drawSolid, roughenGroup } from '../drawing/shading.mjs';
 import {
   createEllipsePath,
   createLinearGradient,
@@ -8,7 +8,7 @@ import {
   repeatMarkup,
   strokePath,
   transformGroup,
-} from '../shared/svg.mjs';
+} from '../drawing/svg.mjs';
 import { SPORE_COLORS } from './brownRot.mjs';
 import {
   creaseGroup,

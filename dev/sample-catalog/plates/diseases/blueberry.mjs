@@ -1,23 +1,23 @@
-import { drawBlueberry } from '../shared/berries.mjs';
-import { drawBranch, drawLeaf, drawStem } from '../shared/foliage.mjs';
+import { drawBlueberry } from '../drawing/berries.mjs';
+import { drawBranch, drawLeaf, drawStem } from '../drawing/foliage.mjs';
 import {
   createPolylinePath,
   getPolarPoint,
   parsePoints,
-} from '../shared/geometry.mjs';
+} from '../drawing/geometry.mjs';
 import {
   drawSolid,
   drawSpeckles,
   embossGroup,
   roughenGroup,
-} from '../shared/shading.mjs';
+} from '../drawing/shading.mjs';
 import {
   blurGroup,
   createRadialGradient,
   fillPath,
   strokePath,
   transformGroup,
-} from '../shared/svg.mjs';
+} from '../drawing/svg.mjs';
 import {
   creaseGroup,
   createTransform,

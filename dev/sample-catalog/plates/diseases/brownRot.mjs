@@ -1,5 +1,5 @@
-import { drawBranch } from '../shared/foliage.mjs';
-import { drawPeach, PEACH_PATH } from '../shared/fruit.mjs';
+import { drawBranch } from '../drawing/foliage.mjs';
+import { drawPeach, PEACH_PATH } from '../drawing/fruit.mjs';
 import {
   castShadow,
   drawGlow,
@@ -7,8 +7,8 @@ import {
   drawSpeckles,
   embossGroup,
   roughenGroup,
-} from '../shared/shading.mjs';
-import { transformGroup } from '../shared/svg.mjs';
+} from '../drawing/shading.mjs';
+import { transformGroup } from '../drawing/svg.mjs';
 import {
   createTransform,
   drawGum,

@@ -1,5 +1,5 @@
-import { getRandom } from '../shared/random.mjs';
-import { drawSolid, drawSpeckles } from '../shared/shading.mjs';
+import { getRandom } from '../drawing/random.mjs';
+import { drawSolid, drawSpeckles } from '../drawing/shading.mjs';
 import {
   blurGroup,
   createRadialGradient,
@@ -8,7 +8,7 @@ import {
   repeatMarkup,
   strokePath,
   transformGroup,
-} from '../shared/svg.mjs';
+} from '../drawing/svg.mjs';
 import { createTransform } from './symptoms.mjs';
 
 const CONIDIUM_PATH =

@@ -2,10 +2,10 @@ import {
   drawGrape,
   drawGrapeCluster,
   GREEN_GRAPE_COLORS,
-} from '../shared/berries.mjs';
-import { drawBranch, drawGrapeLeaf, drawStem } from '../shared/foliage.mjs';
-import { parsePoints } from '../shared/geometry.mjs';
-import { getRandom, getRandomPoint } from '../shared/random.mjs';
+} from '../drawing/berries.mjs';
+import { drawBranch, drawGrapeLeaf, drawStem } from '../drawing/foliage.mjs';
+import { parsePoints } from '../drawing/geometry.mjs';
+import { getRandom, getRandomPoint } from '../drawing/random.mjs';
 import {
   drawGlow,
   drawHairs,
@@ -13,8 +13,8 @@ import {
   drawSpeckles,
   embossGroup,
   roughenGroup,
-} from '../shared/shading.mjs';
-import { createEllipsePath, transformGroup } from '../shared/svg.mjs';
+} from '../drawing/shading.mjs';
+import { createEllipsePath, transformGroup } from '../drawing/svg.mjs';
 import {
   createTransform,
   drawCrack,

@@ -1,12 +1,12 @@
-import { createTubePath, parsePoints } from '../shared/geometry.mjs';
-import { getRandom, getRandomPoint } from '../shared/random.mjs';
+import { createTubePath, parsePoints } from '../drawing/geometry.mjs';
+import { getRandom, getRandomPoint } from '../drawing/random.mjs';
 import {
   drawGlow,
   drawMottle,
   drawSolid,
   drawSpeckles,
   roughenGroup,
-} from '../shared/shading.mjs';
+} from '../drawing/shading.mjs';
 import {
   blurGroup,
   createEllipsePath,
@@ -15,7 +15,7 @@ import {
   fillPath,
   FRAME_PATH,
   strokePath,
-} from '../shared/svg.mjs';
+} from '../drawing/svg.mjs';
 import { creaseGroup, drawScene, scatterSpots } from './symptoms.mjs';
 
 const TRUNK_PATH = createTubePath('560,1200,900 600,450,800 560,-300,820');

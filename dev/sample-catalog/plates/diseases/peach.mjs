@@ -1,19 +1,19 @@
-import { drawBranch, drawLeaf } from '../shared/foliage.mjs';
-import { drawPeach } from '../shared/fruit.mjs';
+import { drawBranch, drawLeaf } from '../drawing/foliage.mjs';
+import { drawPeach } from '../drawing/fruit.mjs';
 import {
   createPolylinePath,
   createTubePath,
   getDirection,
   getPolarPoint,
   sampleSpline,
-} from '../shared/geometry.mjs';
-import { getRandom, getRandomPoint, pickRandom } from '../shared/random.mjs';
+} from '../drawing/geometry.mjs';
+import { getRandom, getRandomPoint, pickRandom } from '../drawing/random.mjs';
 import {
   drawGlow,
   drawMottle,
   drawSolid,
   roughenGroup,
-} from '../shared/shading.mjs';
+} from '../drawing/shading.mjs';
 import {
   blurGroup,
   clipGroup,
@@ -21,7 +21,7 @@ import {
   fillPath,
   strokePath,
   transformGroup,
-} from '../shared/svg.mjs';
+} from '../drawing/svg.mjs';
 import {
   creaseGroup,
   createTransform,

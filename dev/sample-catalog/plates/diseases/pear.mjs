@@ -1,25 +1,25 @@
-import { drawBranch, drawLeaf, drawStem } from '../shared/foliage.mjs';
-import { drawPear } from '../shared/fruit.mjs';
+import { drawBranch, drawLeaf, drawStem } from '../drawing/foliage.mjs';
+import { drawPear } from '../drawing/fruit.mjs';
 import {
   createPolylinePath,
   createTubePath,
   parsePoints,
   sampleSpline,
-} from '../shared/geometry.mjs';
-import { pickRandom } from '../shared/random.mjs';
+} from '../drawing/geometry.mjs';
+import { pickRandom } from '../drawing/random.mjs';
 import {
   castShadow,
   drawGlow,
   drawSolid,
   roughenGroup,
-} from '../shared/shading.mjs';
+} from '../drawing/shading.mjs';
 import {
   createLinearGradient,
   fillPath,
   repeatMarkup,
   strokePath,
   transformGroup,
-} from '../shared/svg.mjs';
+} from '../drawing/svg.mjs';
 import {
   creaseGroup,
   createTransform,

@@ -1,14 +1,18 @@
-import { drawStrawberry } from '../shared/berries.mjs';
-import { drawStem } from '../shared/foliage.mjs';
-import { parsePoints } from '../shared/geometry.mjs';
+import { drawStrawberry } from '../drawing/berries.mjs';
+import { drawStem } from '../drawing/foliage.mjs';
+import { parsePoints } from '../drawing/geometry.mjs';
 import {
   drawGlow,
   drawHairs,
   drawSpeckles,
   embossGroup,
   roughenGroup,
-} from '../shared/shading.mjs';
-import { createEllipsePath, fillPath, transformGroup } from '../shared/svg.mjs';
+} from '../drawing/shading.mjs';
+import {
+  createEllipsePath,
+  fillPath,
+  transformGroup,
+} from '../drawing/svg.mjs';
 import {
   createTransform,
   drawLeaves,

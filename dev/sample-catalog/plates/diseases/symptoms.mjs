@@ -1,19 +1,19 @@
 // Parts that several disease plates use. An `area` is [x, y, radiusX, radiusY].
-import { drawOrchardBackground } from '../shared/backgrounds.mjs';
-import { drawLeaf } from '../shared/foliage.mjs';
+import { drawOrchardBackground } from '../drawing/backgrounds.mjs';
+import { drawLeaf } from '../drawing/foliage.mjs';
 import {
   createTubePath,
   getPolarPoint,
   parsePoints,
-} from '../shared/geometry.mjs';
-import { getRandom, getRandomPoint } from '../shared/random.mjs';
+} from '../drawing/geometry.mjs';
+import { getRandom, getRandomPoint } from '../drawing/random.mjs';
 import {
   castShadow,
   drawGlow,
   drawSolid,
   drawSpeckles,
   roughenGroup,
-} from '../shared/shading.mjs';
+} from '../drawing/shading.mjs';
 import {
   blurGroup,
   clipGroup,
@@ -25,7 +25,7 @@ import {
   repeatMarkup,
   strokePath,
   transformGroup,
-} from '../shared/svg.mjs';
+} from '../drawing/svg.mjs';
 
 export const YELLOW_LEAF_COLORS = ['#e9dc58', '#b9bb3a', '#6f9630'];
 

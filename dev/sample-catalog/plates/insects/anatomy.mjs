@@ -7,9 +7,9 @@ import {
   interpolatePoint,
   parsePoints,
   sampleSpline,
-} from '../shared/geometry.mjs';
-import { getRandom, getRandomPoint } from '../shared/random.mjs';
-import { castShadow, drawMottle, drawSolid } from '../shared/shading.mjs';
+} from '../drawing/geometry.mjs';
+import { getRandom, getRandomPoint } from '../drawing/random.mjs';
+import { castShadow, drawMottle, drawSolid } from '../drawing/shading.mjs';
 import {
   blurGroup,
   clipGroup,
@@ -22,7 +22,7 @@ import {
   repeatMarkup,
   strokePath,
   transformGroup,
-} from '../shared/svg.mjs';
+} from '../drawing/svg.mjs';
 
 /** Completes `halfPath`, in absolute 'x,y' commands, with its reflection across x = 0. */
 export const createSymmetricPath = halfPath =>

@@ -1,12 +1,12 @@
-import { drawOrchardBackground } from '../shared/backgrounds.mjs';
-import { drawBranch, drawLeaf } from '../shared/foliage.mjs';
-import { drawApple, drawPeach } from '../shared/fruit.mjs';
+import { drawOrchardBackground } from '../drawing/backgrounds.mjs';
+import { drawBranch, drawLeaf } from '../drawing/foliage.mjs';
+import { drawApple, drawPeach } from '../drawing/fruit.mjs';
 import {
   getDirection,
   getPolarPoint,
   parsePoints,
-} from '../shared/geometry.mjs';
-import { getRandom, getRandomPoint, pickRandom } from '../shared/random.mjs';
+} from '../drawing/geometry.mjs';
+import { getRandom, getRandomPoint, pickRandom } from '../drawing/random.mjs';
 import {
   castShadow,
   drawGlow,
@@ -14,7 +14,7 @@ import {
   drawSolid,
   drawSpeckles,
   roughenGroup,
-} from '../shared/shading.mjs';
+} from '../drawing/shading.mjs';
 import {
   blurGroup,
   createEllipsePath,
@@ -25,7 +25,7 @@ import {
   repeatMarkup,
   strokePath,
   transformGroup,
-} from '../shared/svg.mjs';
+} from '../drawing/svg.mjs';
 import {
   createSymmetricPath,
   drawLegPairs,

@@ -3,14 +3,14 @@ import {
   getDirection,
   interpolatePoint,
   sampleSpline,
-} from '../shared/geometry.mjs';
-import { getRandom, getRandomPoint, pickRandom } from '../shared/random.mjs';
+} from '../drawing/geometry.mjs';
+import { getRandom, getRandomPoint, pickRandom } from '../drawing/random.mjs';
 import {
   castShadow,
   drawGlow,
   drawSolid,
   roughenGroup,
-} from '../shared/shading.mjs';
+} from '../drawing/shading.mjs';
 import {
   blurGroup,
   createEllipsePath,
@@ -19,7 +19,7 @@ import {
   repeatMarkup,
   strokePath,
   transformGroup,
-} from '../shared/svg.mjs';
+} from '../drawing/svg.mjs';
 
 /** Draws a pile of frass pellets in the ellipse `area`. */
 export const drawFrass = (area, count, radius = 7) =>

@@ -1,14 +1,14 @@
 // The wing has its base at the origin, its tip on +x and its leading edge toward -y.
-import { drawOrchardBackground } from '../shared/backgrounds.mjs';
-import { drawBlueberry } from '../shared/berries.mjs';
-import { drawLeaf } from '../shared/foliage.mjs';
+import { drawOrchardBackground } from '../drawing/backgrounds.mjs';
+import { drawBlueberry } from '../drawing/berries.mjs';
+import { drawLeaf } from '../drawing/foliage.mjs';
 import {
   castShadow,
   drawGlow,
   drawHairs,
   drawSolid,
   drawSpeckles,
-} from '../shared/shading.mjs';
+} from '../drawing/shading.mjs';
 import {
   blurGroup,
   createEllipsePath,
@@ -18,7 +18,7 @@ import {
   repeatMarkup,
   strokePath,
   transformGroup,
-} from '../shared/svg.mjs';
+} from '../drawing/svg.mjs';
 import {
   createSymmetricPath,
   drawClearWing,

@@ -1,27 +1,27 @@
 import {
   drawOrchardBackground,
   SUNLIT_FOLIAGE_COLORS,
-} from '../shared/backgrounds.mjs';
+} from '../drawing/backgrounds.mjs';
 import {
   drawGrape,
   drawGrapeCluster,
   GREEN_GRAPE_COLORS,
-} from '../shared/berries.mjs';
-import { drawLeaf, drawStem } from '../shared/foliage.mjs';
-import { drawApple } from '../shared/fruit.mjs';
+} from '../drawing/berries.mjs';
+import { drawLeaf, drawStem } from '../drawing/foliage.mjs';
+import { drawApple } from '../drawing/fruit.mjs';
 import {
   castShadow,
   drawGlow,
   drawMottle,
   roughenGroup,
-} from '../shared/shading.mjs';
+} from '../drawing/shading.mjs';
 import {
   createEllipsePath,
   createRadialGradient,
   fillPath,
   groupMarkup,
   strokePath,
-} from '../shared/svg.mjs';
+} from '../drawing/svg.mjs';
 import { drawSpecimen } from './anatomy.mjs';
 import { drawFrass, drawWebbing } from './damage.mjs';
 import {

@@ -1,14 +1,14 @@
-import { drawOrchardBackground } from '../shared/backgrounds.mjs';
-import { drawLeaf } from '../shared/foliage.mjs';
-import { drawPeach } from '../shared/fruit.mjs';
-import { getRandom } from '../shared/random.mjs';
+import { drawOrchardBackground } from '../drawing/backgrounds.mjs';
+import { drawLeaf } from '../drawing/foliage.mjs';
+import { drawPeach } from '../drawing/fruit.mjs';
+import { getRandom } from '../drawing/random.mjs';
 import {
   castShadow,
   drawGlow,
   drawHairs,
   drawSolid,
   roughenGroup,
-} from '../shared/shading.mjs';
+} from '../drawing/shading.mjs';
 import {
   blurGroup,
   clipGroup,
@@ -21,7 +21,7 @@ import {
   repeatMarkup,
   strokePath,
   transformGroup,
-} from '../shared/svg.mjs';
+} from '../drawing/svg.mjs';
 import {
   createSymmetricPath,
   drawEye,

@@ -1,9 +1,9 @@
-import { drawOrchardBackground } from '../shared/backgrounds.mjs';
-import { drawGrapeCluster } from '../shared/berries.mjs';
-import { drawGrapeLeaf } from '../shared/foliage.mjs';
-import { parsePoints } from '../shared/geometry.mjs';
-import { getRandom } from '../shared/random.mjs';
-import { drawMottle, drawSolid, roughenGroup } from '../shared/shading.mjs';
+import { drawOrchardBackground } from '../drawing/backgrounds.mjs';
+import { drawGrapeCluster } from '../drawing/berries.mjs';
+import { drawGrapeLeaf } from '../drawing/foliage.mjs';
+import { parsePoints } from '../drawing/geometry.mjs';
+import { getRandom } from '../drawing/random.mjs';
+import { drawMottle, drawSolid, roughenGroup } from '../drawing/shading.mjs';
 import {
   blurGroup,
   createEllipsePath,
@@ -14,7 +14,7 @@ import {
   repeatMarkup,
   strokePath,
   transformGroup,
-} from '../shared/svg.mjs';
+} from '../drawing/svg.mjs';
 import {
   createSymmetricPath,
   drawEye,

@@ -1,6 +1,6 @@
-import { drawOrchardBackground } from '../shared/backgrounds.mjs';
-import { parsePoints } from '../shared/geometry.mjs';
-import { drawGlow, drawHairs, roughenGroup } from '../shared/shading.mjs';
+import { drawOrchardBackground } from '../drawing/backgrounds.mjs';
+import { parsePoints } from '../drawing/geometry.mjs';
+import { drawGlow, drawHairs, roughenGroup } from '../drawing/shading.mjs';
 import {
   createEllipsePath,
   createLinearGradient,
@@ -11,7 +11,7 @@ import {
   repeatMarkup,
   strokePath,
   transformGroup,
-} from '../shared/svg.mjs';
+} from '../drawing/svg.mjs';
 import {
   createSymmetricPath,
   drawAntenna,

@@ -1,14 +1,14 @@
-import { drawOrchardBackground } from '../shared/backgrounds.mjs';
-import { drawStrawberry } from '../shared/berries.mjs';
-import { drawBlossom } from '../shared/blossom.mjs';
-import { drawLeaf } from '../shared/foliage.mjs';
+import { drawOrchardBackground } from '../drawing/backgrounds.mjs';
+import { drawStrawberry } from '../drawing/berries.mjs';
+import { drawBlossom } from '../drawing/blossom.mjs';
+import { drawLeaf } from '../drawing/foliage.mjs';
 import {
   castShadow,
   drawGlow,
   drawHairs,
   drawMottle,
   roughenGroup,
-} from '../shared/shading.mjs';
+} from '../drawing/shading.mjs';
 import {
   blurGroup,
   createLinearGradient,
@@ -17,7 +17,7 @@ import {
   mirrorGroup,
   strokePath,
   transformGroup,
-} from '../shared/svg.mjs';
+} from '../drawing/svg.mjs';
 import {
   createSymmetricPath,
   drawEye,

@@ -2,15 +2,15 @@
 import {
   drawOrchardBackground,
   SUNLIT_FOLIAGE_COLORS,
-} from '../shared/backgrounds.mjs';
-import { createTubePath, parsePoints } from '../shared/geometry.mjs';
+} from '../drawing/backgrounds.mjs';
+import { createTubePath, parsePoints } from '../drawing/geometry.mjs';
 import {
   drawGlow,
   drawHairs,
   drawMottle,
   embossGroup,
   roughenGroup,
-} from '../shared/shading.mjs';
+} from '../drawing/shading.mjs';
 import {
   blurGroup,
   createEllipsePath,
@@ -19,7 +19,7 @@ import {
   repeatMarkup,
   strokePath,
   transformGroup,
-} from '../shared/svg.mjs';
+} from '../drawing/svg.mjs';
 import {
   drawEye,
   drawLeg,

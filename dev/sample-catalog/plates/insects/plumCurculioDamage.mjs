@@ -1,7 +1,11 @@
-import { drawOrchardBackground } from '../shared/backgrounds.mjs';
-import { drawBranch, drawLeaf } from '../shared/foliage.mjs';
-import { drawPeach, GREEN_PEACH_COLORS, PEACH_PATH } from '../shared/fruit.mjs';
-import { getRandom, pickRandom } from '../shared/random.mjs';
+import { drawOrchardBackground } from '../drawing/backgrounds.mjs';
+import { drawBranch, drawLeaf } from '../drawing/foliage.mjs';
+import {
+  drawPeach,
+  GREEN_PEACH_COLORS,
+  PEACH_PATH,
+} from '../drawing/fruit.mjs';
+import { getRandom, pickRandom } from '../drawing/random.mjs';
 import {
   castShadow,
   drawGlow,
@@ -9,7 +13,7 @@ import {
   drawSolid,
   embossGroup,
   roughenGroup,
-} from '../shared/shading.mjs';
+} from '../drawing/shading.mjs';
 import {
   blurGroup,
   createEllipsePath,
@@ -20,7 +24,7 @@ import {
   repeatMarkup,
   strokePath,
   transformGroup,
-} from '../shared/svg.mjs';
+} from '../drawing/svg.mjs';
 import { drawSclerite } from './anatomy.mjs';
 import { drawFrass, drawGum, drawLarva } from './damage.mjs';
 

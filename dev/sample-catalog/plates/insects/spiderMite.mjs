@@ -1,7 +1,7 @@
-import { drawOrchardBackground } from '../shared/backgrounds.mjs';
-import { drawLeaf } from '../shared/foliage.mjs';
-import { createTubePath, parsePoints } from '../shared/geometry.mjs';
-import { getRandom } from '../shared/random.mjs';
+import { drawOrchardBackground } from '../drawing/backgrounds.mjs';
+import { drawLeaf } from '../drawing/foliage.mjs';
+import { createTubePath, parsePoints } from '../drawing/geometry.mjs';
+import { getRandom } from '../drawing/random.mjs';
 import {
   castShadow,
   drawGlow,
@@ -9,7 +9,7 @@ import {
   drawSolid,
   drawSpeckles,
   roughenGroup,
-} from '../shared/shading.mjs';
+} from '../drawing/shading.mjs';
 import {
   blurGroup,
   createEllipsePath,
@@ -20,7 +20,7 @@ import {
   repeatMarkup,
   strokePath,
   transformGroup,
-} from '../shared/svg.mjs';
+} from '../drawing/svg.mjs';
 import { createSymmetricPath, drawLimb, drawSpecimen } from './anatomy.mjs';
 import { drawWebbing } from './damage.mjs';
 

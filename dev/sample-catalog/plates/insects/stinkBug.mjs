@@ -1,12 +1,12 @@
-import { drawOrchardBackground } from '../shared/backgrounds.mjs';
-import { drawLeaf } from '../shared/foliage.mjs';
-import { drawPeach } from '../shared/fruit.mjs';
+import { drawOrchardBackground } from '../drawing/backgrounds.mjs';
+import { drawLeaf } from '../drawing/foliage.mjs';
+import { drawPeach } from '../drawing/fruit.mjs';
 import {
   castShadow,
   drawGlow,
   drawMottle,
   drawSolid,
-} from '../shared/shading.mjs';
+} from '../drawing/shading.mjs';
 import {
   blurGroup,
   createEllipsePath,
@@ -17,7 +17,7 @@ import {
   repeatMarkup,
   strokePath,
   transformGroup,
-} from '../shared/svg.mjs';
+} from '../drawing/svg.mjs';
 import {
   createSymmetricPath,
   drawEye,

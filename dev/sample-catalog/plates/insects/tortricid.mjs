@@ -1,19 +1,19 @@
 // A tortricid moth at rest, in lateral view, facing -x.
-import { sampleSpline } from '../shared/geometry.mjs';
-import { getRandom } from '../shared/random.mjs';
+import { sampleSpline } from '../drawing/geometry.mjs';
+import { getRandom } from '../drawing/random.mjs';
 import {
   drawGlow,
   drawHairs,
   drawSolid,
   roughenGroup,
-} from '../shared/shading.mjs';
+} from '../drawing/shading.mjs';
 import {
   blurGroup,
   createEllipsePath,
   repeatMarkup,
   strokePath,
   transformGroup,
-} from '../shared/svg.mjs';
+} from '../drawing/svg.mjs';
 import { drawAntenna, drawEye, drawLeg, drawSclerite } from './anatomy.mjs';
 
 export const FOREWING =

@@ -1,11 +1,11 @@
-import { getRandom, getRandomPoint } from '../shared/random.mjs';
+import { getRandom, getRandomPoint } from '../drawing/random.mjs';
 import {
   drawMottle,
   drawSolid,
   embossGroup,
   roughenGroup,
-} from '../shared/shading.mjs';
-import { fillPath, repeatMarkup, transformGroup } from '../shared/svg.mjs';
+} from '../drawing/shading.mjs';
+import { fillPath, repeatMarkup, transformGroup } from '../drawing/svg.mjs';
 
 /** Fills `path` with vertically fissured bark. */
 export const drawTrunk = (path, color) =>
