@@ -35,8 +35,8 @@ def is_author_citation(text: str) -> bool:
     words = re.findall(r"[^\W\d_]{2,}|^f(?=\.)", text)
     if any(word.casefold() in QUALIFIERS for word in words):
         return False
-    # Without capitals, only a parenthesis or a year marks the text as a citation.
-    if text.islower() and re.search(r"^\(|\d{4}$", text):
+    # Without capitals, only a parenthesis, an abbreviation or a year marks the text as a citation.
+    if text.islower() and re.search(r"^\(|^\w+\.$|\d{4}$", text):
         return True
     # Any other lowercase word is an epithet: a subspecies, or a second species.
     return not any(word.islower() and word not in AUTHOR_PARTICLES for word in words)

@@ -14,6 +14,7 @@ def check_name(client, name):
         "Monilinia fructicola(G.Winter) Honey, 1928",
         "monilinia fructicola (g. winter) honey",
         "monilinia fructicola honey, 1928",
+        "monilinia fructicola wint.",
         "Monilinia fructicola de Bary et al., 1928",
         "Monilinia fructicola (Honey, 1928)",
     ],
