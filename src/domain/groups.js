@@ -3,6 +3,13 @@ export const SCHEME_BY_KIND = { disease: 'FRAC', insect: 'IRAC' };
 /** Returns the key of a mode-of-action group. Codes collide across schemes. */
 export const getGroupKey = (scheme, code) => `${scheme ?? ''}:${code}`;
 
+// "7 11" is two codes, but "3 A" and "M 3" are one each.
+const SPACE_BETWEEN_NUMBERS = /(\d)\s+(?=\d)/g;
+const WELL_FORMED_CODE = /^(\d\d?[A-Z]?|[A-Z]{1,2}\d\d?|B?M|NC|P|U|UN[A-Z]?)$/;
+
+/** Tells a normalized code such as "4A" or "UN" from text such as "?" or "UNKNOWN". */
+export const isWellFormedCode = code => WELL_FORMED_CODE.test(code);
+
 const normalizeSingleCode = code =>
   code
     .toUpperCase()
@@ -13,7 +20,8 @@ const normalizeSingleCode = code =>
 export const splitGroupCode = groupCode => [
   ...new Set(
     (groupCode ?? '')
-      .split(/[+,/;]/)
+      .replace(SPACE_BETWEEN_NUMBERS, '$1+')
+      .split(/[+,/;&]/)
       .map(normalizeSingleCode)
       .filter(Boolean),
   ),

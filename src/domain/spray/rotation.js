@@ -1,7 +1,7 @@
-import { getGroupKey } from '../groups';
+import { getGroupKey, isWellFormedCode, splitGroupCode } from '../groups';
 
 // Multi-site, biological and unclassified groups need no rotation.
-const EXEMPT_CODE_PATTERNS = { FRAC: /^B?M\d*$/, IRAC: /^UN/ };
+const EXEMPT_CODE_PATTERNS = { FRAC: /^B?M\d*$/, IRAC: /^UN[A-Z]?$/ };
 const UNCLASSIFIED_CODE = 'NC';
 
 export const isRotationExempt = ({ scheme, code }) =>
@@ -29,10 +29,14 @@ export const findRepeatedGroups = (groups, previousGroups) => {
   );
 };
 
+const hasKnownGroup = ({ groupCode }) => {
+  const codes = splitGroupCode(groupCode);
+  return codes.length > 0 && codes.every(isWellFormedCode);
+};
+
 /**
  * Returns whether a product with these `ingredients` has a group that is not
  * known. Such a product cannot be called a rotation, even with no repeat.
  */
 export const hasUnknownGroup = ingredients =>
-  ingredients.length === 0 ||
-  ingredients.some(ingredient => !ingredient.groupCode?.trim());
+  ingredients.length === 0 || !ingredients.every(hasKnownGroup);

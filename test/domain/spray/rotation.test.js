@@ -62,6 +62,20 @@ describe('hasUnknownGroup', () => {
     );
   });
 
+  test.each(['+', '?', '-', 'N/A', 'Unknown', 'FRAC 11', '7 and 11', '7+?'])(
+    'is true for the malformed code "%s"',
+    groupCode => {
+      expect(hasUnknownGroup([{ groupCode }])).toBe(true);
+    },
+  );
+
+  test.each(['4a', 'm 03', 'BM02', 'P07', 'U6', 'NC', 'UN', 'UNM', '17+M4'])(
+    'is false for the code "%s"',
+    groupCode => {
+      expect(hasUnknownGroup([{ groupCode }])).toBe(false);
+    },
+  );
+
   test('is true for a product with no ingredients', () => {
     expect(hasUnknownGroup([])).toBe(true);
   });
