@@ -1,48 +1,61 @@
 import moment from 'moment';
+import { PEST_KINDS } from '../../constants/kinds';
 import { uniqueBy } from '../../utils/collections';
 import { SCHEME_BY_KIND, getGroupKey } from '../groups';
 import { sortBy } from '../sorting';
 import { findRepeatedGroups } from '../spray/rotation';
-import { PEST_KINDS } from '../../constants/kinds';
 import { getNameKey } from './records';
 
 const getUniqueGroups = groups =>
   uniqueBy(groups, ({ scheme, code }) => getGroupKey(scheme, code));
 
-// A product sold for both kinds counts as the kind that it was sprayed for.
-const isUsedForKind = (record, product, kind) => {
-  const sprayedKinds = product.kinds.filter(productKind =>
-    record.pests.some(pest => pest.kind === productKind),
+// Empty if neither the product nor the record tells what it was sprayed for.
+const getUsedKinds = (record, product) => {
+  const pestKinds = record.pests.map(pest => pest.kind);
+  // A product sold for both kinds counts as the kind that it was sprayed for.
+  const sprayedKinds = product.kinds.filter(kind => pestKinds.includes(kind));
+  if (sprayedKinds.length > 0) {
+    return sprayedKinds;
+  }
+  const listedKinds = PEST_KINDS.filter(
+    kind =>
+      product.kinds.includes(kind) ||
+      product.groups.some(group => group.scheme === SCHEME_BY_KIND[kind]),
   );
-  return sprayedKinds.length > 0
-    ? sprayedKinds.includes(kind)
-    : product.kinds.includes(kind) ||
-        product.groups.some(group => group.scheme === SCHEME_BY_KIND[kind]);
+  return listedKinds.length > 0 ? listedKinds : pestKinds;
 };
 
+const hasUnknownKind = record =>
+  record.products.some(product => getUsedKinds(record, product).length === 0);
+
 const getProductsOfKind = (record, kind) =>
-  record.products.filter(product => isUsedForKind(record, product, kind));
+  record.products.filter(product =>
+    getUsedKinds(record, product).includes(kind),
+  );
 
 /**
  * Returns `{ groups, hasUnknownGroup, date }` for the latest of one block's
  * `records` against `kind`, or null. Records that start together are one spray.
+ * A product of unknown kind sprayed since then adds an unknown group.
  */
 export const findLastSpray = (records, kind) => {
-  const recordsOfKind = sortBy(
-    records.filter(record => getProductsOfKind(record, kind).length > 0),
-    record => record.startedAt,
-    'descending',
-  );
-  if (recordsOfKind.length === 0) {
+  const sortedRecords = sortBy(records, item => item.startedAt, 'descending');
+  const lastRecord =
+    sortedRecords.find(record => getProductsOfKind(record, kind).length > 0) ??
+    sortedRecords.find(hasUnknownKind);
+  if (!lastRecord) {
     return null;
   }
-  const date = recordsOfKind[0].startedAt;
-  const products = recordsOfKind
-    .filter(record => record.startedAt === date)
-    .flatMap(record => getProductsOfKind(record, kind));
+  const date = lastRecord.startedAt;
+  const recentRecords = records.filter(record => record.startedAt >= date);
+  const products = recentRecords.flatMap(record =>
+    getProductsOfKind(record, kind),
+  );
   return {
     groups: getUniqueGroups(products.flatMap(product => product.groups)),
-    hasUnknownGroup: products.some(product => product.hasUnknownGroup),
+    hasUnknownGroup:
+      products.some(product => product.hasUnknownGroup) ||
+      recentRecords.some(hasUnknownKind),
     date,
   };
 };

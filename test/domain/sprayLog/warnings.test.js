@@ -1,3 +1,4 @@
+import { createUnlistedProduct } from '../../../src/domain/sprayLog/records';
 import {
   findLastSpray,
   getRecordWarnings,
@@ -138,5 +139,42 @@ describe('findLastSpray', () => {
     const record = createProductRecord({ groups: [], hasUnknownGroup: true });
 
     expect(findLastSpray([record], 'disease').hasUnknownGroup).toBe(true);
+  });
+
+  describe('with a later product that is not in the guide', () => {
+    const listedRecord = createProductRecord({
+      groups: createGroups('FRAC', '11'),
+    });
+    const createUnlistedRecord = pests =>
+      createRecord({
+        endedAt: '2026-06-20T15:00:00-04:00',
+        products: [createUnlistedProduct()],
+        pests,
+      });
+
+    test('it is the last spray against the kind of its pests', () => {
+      const record = createUnlistedRecord(listedRecord.pests);
+
+      expect(findLastSpray([listedRecord, record], 'disease')).toEqual({
+        groups: [],
+        hasUnknownGroup: true,
+        date: record.startedAt,
+      });
+    });
+
+    test('it is no spray against the other kind', () => {
+      const record = createUnlistedRecord(listedRecord.pests);
+
+      expect(findLastSpray([listedRecord, record], 'insect')).toBeNull();
+    });
+
+    test('without pests, it adds an unknown group to the known ones', () => {
+      const records = [listedRecord, createUnlistedRecord([])];
+
+      expect(findLastSpray(records, 'disease')).toMatchObject({
+        groups: createGroups('FRAC', '11'),
+        hasUnknownGroup: true,
+      });
+    });
   });
 });
