@@ -3,6 +3,7 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { getRei, isIntervalCertain } from '../domain/intervals';
 import { getHarvestInterval } from '../domain/spray/waits';
 import { useIsLargeText } from '../hooks/useIsLargeText';
+import { formatLabelText } from '../i18n/format';
 import AppText from './AppText';
 import IntervalText from './IntervalText';
 
@@ -37,9 +38,7 @@ const DirectionsSummary = ({ product }) => {
   return (
     <View style={isColumn ? styles.row : styles.rows}>
       <Direction label={t('finder.directions.rate')} isColumn={isColumn}>
-        <AppText variant="label">
-          {product.rateText || t('common:seeLabel')}
-        </AppText>
+        <AppText variant="label">{formatLabelText(product.rateText)}</AppText>
       </Direction>
       <Direction label={t('finder.directions.harvest')} isColumn={isColumn}>
         <IntervalText interval={harvestInterval} />

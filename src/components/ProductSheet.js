@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getPhi, getRei } from '../domain/intervals';
 import { useCatalog, useIsPreview } from '../hooks/useCatalog';
 import { useIsLargeText } from '../hooks/useIsLargeText';
+import { useToast } from '../hooks/useToast';
+import { formatLabelText } from '../i18n/format';
 import { GAP, RADII, createStylesHook } from '../theme';
 import AppText from './AppText';
 import Badge from './Badge';
@@ -54,9 +57,7 @@ const Directions = ({ product }) => {
   return (
     <View style={styles.directions}>
       <Direction label={t('product.rate')}>
-        <AppText variant="heading">
-          {product.rateText || t('common:seeLabel')}
-        </AppText>
+        <AppText variant="heading">{formatLabelText(product.rateText)}</AppText>
       </Direction>
       <View style={isLargeText ? styles.directions : styles.intervals}>
         <Direction label={t('product.phi')}>
@@ -112,7 +113,7 @@ const LabelFacts = ({ product }) => {
       />
       <Fact
         label={t('product.maxSeasonAmount')}
-        value={product.maxSeasonAmount || seeLabel}
+        value={formatLabelText(product.maxSeasonAmount)}
       />
       <Fact
         label={t('product.restrictedUse')}
@@ -122,7 +123,7 @@ const LabelFacts = ({ product }) => {
       />
       <Fact
         label={t('product.epaNumber')}
-        value={product.epaNumber || seeLabel}
+        value={formatLabelText(product.epaNumber)}
       />
     </>
   );
@@ -159,13 +160,23 @@ const ProductSheet = ({ productId, pestId, recordParams, onClose }) => {
   const navigation = useNavigation();
   const product = catalog.getProduct(productId);
   const pest = catalog.getPest(pestId);
-  if (!product || !pest) {
+  const showToast = useToast();
+  // An update can also move the row to another crop, with that crop's directions.
+  const isRemoved =
+    !product || !catalog.getProductCropIds(product).includes(pest?.cropId);
+
+  useEffect(() => {
+    if (isRemoved) {
+      showToast({ message: t('main.removed.product') });
+      onClose();
+    }
+  }, [isRemoved, onClose, showToast, t]);
+
+  if (isRemoved) {
     return null;
   }
   const { cropId, kind } = pest;
-  const pests = catalog
-    .getProductPests(productId)
-    .filter(item => item.cropId === cropId);
+  const pests = catalog.getProductCropPests(productId, cropId);
 
   const recordSpray = () => {
     onClose();

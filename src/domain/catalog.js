@@ -155,7 +155,7 @@ export const createCatalog = bundle => {
       key,
       scheme,
       code,
-      label: row?.label ?? null,
+      label: row?.label?.trim() || null,
       colorHex: row?.colorHex ?? null,
     };
   };

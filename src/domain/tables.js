@@ -21,7 +21,7 @@ export const getProductSortKeys = catalog => ({
   name: product => getTextSortKey(product.name),
   ingredients: product =>
     getTextSortKey(getIngredientNames(catalog, product.id)),
-  rate: product => getTextSortKey(product.rateText),
+  rate: product => getTextSortKey(product.rateText?.trim()),
   phi: product => getIntervalHours(getPhi(product)),
   rei: product => getIntervalHours(getRei(product)),
   toxicity: product => getToxicityRank(product.toxicity),

@@ -30,6 +30,9 @@ export const formatInterval = interval =>
   [formatIntervalAmount(interval), interval.note].filter(Boolean).join(' · ') ||
   i18next.t('seeLabel');
 
+/** Formats a fact from the label, such as the rate, or "See label" if it is blank. */
+export const formatLabelText = text => text?.trim() || i18next.t('seeLabel');
+
 export const formatRating = rating =>
   i18next.t(rating === null ? 'rating.none' : `rating.${rating}`);
 

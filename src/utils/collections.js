@@ -29,3 +29,6 @@ export const toggleItem = (items, item) =>
   items.includes(item)
     ? items.filter(other => other !== item)
     : [...items, item];
+
+export const sumValues = values =>
+  values.reduce((sum, value) => sum + value, 0);

@@ -40,7 +40,13 @@ const ColumnHeader = ({ column, sort, onSort, onExplain, style }) => {
 };
 
 /** A tap on a header sorts by its column, and a long press explains its term. */
-const ColumnHeaders = ({ columns, widths, pinnedStyle, ...headerProps }) => {
+const ColumnHeaders = ({
+  columns,
+  widths,
+  pinnedStyle,
+  children,
+  ...headerProps
+}) => {
   const styles = useTableStyles();
   const [frozenColumn, ...scrollingColumns] = columns;
   return (
@@ -60,6 +66,7 @@ const ColumnHeaders = ({ columns, widths, pinnedStyle, ...headerProps }) => {
           {...headerProps}
         />
       ))}
+      {children}
     </View>
   );
 };

@@ -8,6 +8,7 @@ import AppText from '../AppText';
 import Bar from '../Bar';
 import ColumnHeaders from './ColumnHeaders';
 import { getTableLayout } from './layout';
+import MoreColumnsHint from './MoreColumnsHint';
 import SectionTitle from './SectionTitle';
 import TableRow from './TableRow';
 
@@ -16,11 +17,12 @@ const MIN_ROW_HEIGHT = 52;
 // Keying by index lets a sort update the mounted rows instead of replacing them.
 const getIndexKey = (_, index) => String(index);
 
-/** Returns a scroll handler, and a style that holds a view still as it scrolls. */
+/** Returns the scroll offset, its handler, and a style that holds a view still as it scrolls. */
 const usePinning = () =>
   useState(() => {
     const scrollX = new Animated.Value(0);
     return {
+      scrollX,
       pinnedStyle: { transform: [{ translateX: scrollX }] },
       onScroll: Animated.event(
         [{ nativeEvent: { contentOffset: { x: scrollX } } }],
@@ -50,7 +52,7 @@ const DataTable = ({
   const styles = useStyles();
   const { width, height, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const { pinnedStyle, onScroll } = usePinning();
+  const { scrollX, pinnedStyle, onScroll } = usePinning();
   const [sort, setSort] = useState(null);
   const [collapsedByKey, setCollapsedByKey] = useState({});
 
@@ -102,7 +104,15 @@ const DataTable = ({
           sort={sort}
           onSort={columnId => setSort(getNextSort(sort, columnId))}
           onExplain={onExplain}
-        />
+        >
+          {snapOffsets.length > 1 && (
+            <MoreColumnsHint
+              scrollX={scrollX}
+              maxOffset={snapOffsets.at(-1)}
+              viewportWidth={viewportWidth}
+            />
+          )}
+        </ColumnHeaders>
       )}
     </Bar>
   );

@@ -1,4 +1,4 @@
-import { groupBy } from '../../utils/collections';
+import { groupBy, sumValues, uniqueBy } from '../../utils/collections';
 import { sortBy } from '../sorting';
 import { findReasons } from './reasons';
 
@@ -12,14 +12,19 @@ export const DEFAULT_CRITERIA = Object.freeze({
   hasUnknownPreviousGroup: false,
 });
 
-const sumValues = values => values.reduce((total, value) => total + value, 0);
-
 const getProductEiq = ingredients => {
   const values = ingredients.map(ingredient => ingredient.fieldEIQ ?? null);
   return values.length === 0 || values.includes(null)
     ? null
     : sumValues(values);
 };
+
+// A group without a scheme takes one from each kind of pest that it is used for.
+const getTargetGroups = (catalog, product, pests) =>
+  uniqueBy(
+    pests.flatMap(pest => catalog.getProductGroups(product.id, pest.kind)),
+    group => group.key,
+  );
 
 const createCandidate = (catalog, product, pests) => {
   const ingredients = catalog.getProductIngredients(product.id);
@@ -31,7 +36,7 @@ const createCandidate = (catalog, product, pests) => {
   return {
     product,
     ingredients,
-    groups: catalog.getProductGroups(product.id, pests[0].kind),
+    groups: getTargetGroups(catalog, product, pests),
     targets,
     coveredPestCount: ratings.filter(rating => rating !== 0).length,
     ratingTotal: sumValues(ratings.map(rating => rating ?? 0)),

@@ -187,3 +187,16 @@ describe('rankCandidates', () => {
     expect(rankNames([{ ratings: { 'peach-scab': 4 } }])).toEqual([]);
   });
 });
+
+test('a group without a scheme is compared under each kind of pest', () => {
+  const catalog = createProductCatalog([
+    { groupCode: '3', ratings: { 'brown-rot': 3, curculio: 3 } },
+  ]);
+
+  const { ruledOut } = classifyCandidates(
+    rankCandidates(catalog, ['brown-rot', 'curculio']),
+    { ...DEFAULT_CRITERIA, previousGroups: [{ scheme: 'IRAC', code: '3A' }] },
+  );
+
+  expect(ruledOut).toMatchObject([{ reasons: [{ code: 'groupRepeated' }] }]);
+});

@@ -1,4 +1,4 @@
-import { act, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { EMPTY_BUNDLE } from '../../../src/domain/bundleTables';
 import { createBundle } from '../../fixtures/bundle';
 import { press, renderApp, selectPest } from '../../support/renderApp';
@@ -26,6 +26,17 @@ const changeRow = (table, id, fields) =>
       row.id === id ? { ...row, ...fields } : row,
     ),
   });
+
+/** Publishes `bundle` as version 2, and makes the app sync. */
+const installUpdate = ({ api, device }, bundle) => {
+  api.publishBundle({
+    ...bundle,
+    version: 2,
+    publishedAt: '2026-04-01T00:00:00Z',
+  });
+  act(() => device.network.setOnline(false));
+  act(() => device.network.setOnline(true));
+};
 
 test('acceptance check 6: Efficacy sorts 2, 4, unrated, and then 4, 2, unrated', async () => {
   await openTable('Active Ingredients');
@@ -148,20 +159,34 @@ test("a product's sheet shows an unknown bee toxicity as unknown", async () => {
 });
 
 test('the app steps back and says so when an update removes the crop', async () => {
-  const { api, device } = await openTable('Trade Names');
+  const app = await openTable('Trade Names');
   const [, apple] = createBundle().crops;
-  api.publishBundle({
-    ...EMPTY_BUNDLE,
-    version: 2,
-    publishedAt: '2026-04-01T00:00:00Z',
-    crops: [apple],
-  });
-  act(() => device.network.setOnline(false));
-  act(() => device.network.setOnline(true));
+  installUpdate(app, { ...EMPTY_BUNDLE, crops: [apple] });
   expect(
     await screen.findByText('An update removed that crop from the guide.'),
   ).toBeOnTheScreen();
   expect(
     await screen.findByText('Which crop are you working on?'),
   ).toBeOnTheScreen();
+});
+
+test('a rate of only spaces reads "See label" and sorts last', async () => {
+  await openTable('Trade Names', {
+    bundle: changeRow('tradeProducts', 'captan-wdg', { rateText: '  ' }),
+  });
+  fireEvent.press(screen.getAllByRole('button', { name: /^Sort by Rate/ })[0]);
+  expect(getColumnValues('Rate/Acre')).toEqual(['2 lb', 'See label', '2 lb']);
+});
+
+test("a product's sheet closes when an update moves it to another crop", async () => {
+  const app = await openTable('Trade Names');
+  await press(/^Product: Captan 80 WDG/);
+  installUpdate(app, {
+    ...changeRow('tradeProducts', 'captan-wdg', { cropId: 'apple' }),
+    productTargets: [{ productId: 'captan-wdg', pestId: 'bitter-rot' }],
+  });
+  expect(
+    await screen.findByText('An update removed that product from this crop.'),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText('Directions for Peach')).toBeNull();
 });

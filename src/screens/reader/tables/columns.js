@@ -9,6 +9,7 @@ import { getToxicity } from '../../../domain/toxicity';
 import {
   formatGroups,
   formatInterval,
+  formatLabelText,
   formatRating,
 } from '../../../i18n/format';
 import GroupBackground from './GroupBackground';
@@ -80,14 +81,10 @@ export const createProductColumns = (t, catalog, products) =>
       describeCell: product => product.name,
       renderCell: product => <NameCell name={product.name} />,
     },
-    createTextColumn('ingredients', 130, product =>
-      getIngredientNames(catalog, product.id),
+    createTextColumn('ingredients', 118, product =>
+      formatLabelText(getIngredientNames(catalog, product.id)),
     ),
-    createTextColumn(
-      'rate',
-      102,
-      product => product.rateText || t('common:seeLabel'),
-    ),
+    createTextColumn('rate', 100, product => formatLabelText(product.rateText)),
     createIntervalColumn('phi', getPhi, products),
     createIntervalColumn('rei', getRei, products),
     {
