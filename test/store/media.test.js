@@ -189,3 +189,14 @@ describe('with a downloaded crop', () => {
     expect(await listCachedNames()).toEqual([]);
   });
 });
+
+describe.each(['constructor', '__proto__'])('the crop id "%s"', cropId => {
+  test('starts with no download status', () => {
+    expect(selectCropDownloadStatus(store.getState(), cropId)).toBeNull();
+  });
+
+  test('keeps its download status', () => {
+    store.dispatch(cancelCropDownload(cropId));
+    expect(selectCropDownloadStatus(store.getState(), cropId)).toBe('paused');
+  });
+});

@@ -2,12 +2,16 @@ import { createSlice } from '@reduxjs/toolkit';
 
 const mediaDownloadsSlice = createSlice({
   name: 'mediaDownloads',
-  /** Crop id to "running", "paused", "failed" or null. */
-  initialState: {},
+  /**
+   * `{ cropId, status }` rows, with "running", "paused", "failed" or null. Not an
+   * object keyed by id, because an id may be "constructor" or "__proto__".
+   */
+  initialState: [],
   reducers: {
-    cropDownloadStatusChanged: (state, { payload: { cropId, status } }) => {
-      state[cropId] = status;
-    },
+    cropDownloadStatusChanged: (downloads, { payload }) => [
+      ...downloads.filter(({ cropId }) => cropId !== payload.cropId),
+      payload,
+    ],
   },
 });
 
@@ -15,4 +19,5 @@ export const { cropDownloadStatusChanged } = mediaDownloadsSlice.actions;
 export const mediaDownloadsReducer = mediaDownloadsSlice.reducer;
 
 export const selectCropDownloadStatus = (state, cropId) =>
-  state.mediaDownloads[cropId] ?? null;
+  state.mediaDownloads.find(download => download.cropId === cropId)?.status ??
+  null;
