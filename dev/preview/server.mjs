@@ -35,6 +35,8 @@ const createConfig = ({ isDevelopment, storageName = 'petalfall' }) => ({
     mainFields: ['browser', 'module', 'main'],
   },
   optimizeDeps: {
+    // The dependency scan cannot see the import that the JSX transform adds.
+    include: ['react/jsx-runtime'],
     rolldownOptions: { ...JSX_IN_JS, resolve: { extensions: EXTENSIONS } },
   },
 });
