@@ -22,7 +22,7 @@ import {
   createProductRecord,
   createRecord,
 } from '../fixtures/sprayLog';
-import storedLogV1 from '../fixtures/storedSprayLogV1.json';
+import storedLogV1 from '../fixtures/stored/spray-log-1.json';
 import { launchStore, storeBundle, storeState } from '../support/store';
 
 const NOW = Date.parse('2026-06-10T16:00:00-04:00');

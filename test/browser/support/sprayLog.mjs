@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { pressButton } from './page.mjs';
 
 const STORED_LOG_URL = new URL(
-  '../../fixtures/storedSprayLogV1.json',
+  '../../fixtures/stored/spray-log-1.json',
   import.meta.url,
 );
 

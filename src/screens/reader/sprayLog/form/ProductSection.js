@@ -12,6 +12,7 @@ import {
   copyProduct,
   createUnlistedProduct,
 } from '../../../../domain/sprayLog/records';
+import { getIngredientNames } from '../../../../domain/tables';
 import { formatInterval } from '../../../../i18n/format';
 import { selectPublishedCatalog } from '../../../../store/bundle';
 import { groupBy } from '../../../../utils/collections';
@@ -28,7 +29,8 @@ const ProductSheet = ({ excludedIds, onAdd, onClose }) => {
   // Pests tell apart two sets of directions under one name.
   const describeProduct = product =>
     [
-      product.rateText,
+      getIngredientNames(catalog, product.id),
+      product.rateText?.trim(),
       `PHI ${formatInterval(getPhi(product))}`,
       `REI ${formatInterval(getRei(product))}`,
       productsByName.get(product.name).length > 1 &&
