@@ -1,4 +1,4 @@
-import { splitGroupCode } from '../groups';
+import { isWellFormedCode, splitGroupCode } from '../groups';
 import { getTextSortKey, sortBy } from '../sorting';
 import { getRotationCode } from '../spray/rotation';
 
@@ -20,6 +20,10 @@ export const findGroupEntries = (groupEntries, query) => {
     GROUP_QUERY_PATTERN.exec(query.trim()) ?? [];
   const scheme = typedScheme?.toUpperCase();
   const codes = splitGroupCode(typedCodes);
+  // A name such as "2,4-D" is no query for group 2.
+  if (codes.length > 1 && !codes.every(isWellFormedCode)) {
+    return [];
+  }
   const schemeEntries = groupEntries.filter(
     ({ group }) => !scheme || group.scheme === scheme,
   );

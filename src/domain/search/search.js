@@ -70,20 +70,23 @@ const listCropPests = (index, cropId) => {
   return [{ id: 'names', results: toResults(entries.filter(Boolean)) }];
 };
 
-/** Returns the crop that `words` name, if any, and the remaining words. */
-const extractCrop = (catalog, words) => {
+/**
+ * Returns the crop that `words` name, if any, and the remaining words. Of several,
+ * it is the one with most of the words, and then `currentCropId`.
+ */
+const extractCrop = (catalog, words, currentCropId) => {
   const stems = words.map(getStem);
-  for (const crop of catalog.getCrops()) {
+  const matches = catalog.getCrops().flatMap(crop => {
     const cropStems = splitWords(crop.name).map(getStem);
+    const otherWords = words.filter(word => !cropStems.includes(getStem(word)));
     // The last word identifies a crop: "grape" in "Bunch grape".
-    if (stems.includes(cropStems[cropStems.length - 1])) {
-      return {
-        crop,
-        otherWords: words.filter(word => !cropStems.includes(getStem(word))),
-      };
-    }
-  }
-  return { crop: null, otherWords: words };
+    return stems.includes(cropStems.at(-1)) ? [{ crop, otherWords }] : [];
+  });
+  const [bestMatch] = sortBy(
+    sortBy(matches, ({ crop }) => (crop.id === currentCropId ? 0 : 1)),
+    match => match.otherWords.length,
+  );
+  return bestMatch ?? { crop: null, otherWords: words };
 };
 
 const findSections = (index, query, { crop, otherWords }, cropId) => {
@@ -105,7 +108,7 @@ const findSections = (index, query, { crop, otherWords }, cropId) => {
  */
 export const searchCatalog = (index, query, currentCropId) => {
   const words = splitWords(query).slice(0, MAX_WORD_COUNT);
-  const parsedQuery = extractCrop(index.catalog, words);
+  const parsedQuery = extractCrop(index.catalog, words, currentCropId);
   const cropId = parsedQuery.crop?.id ?? currentCropId;
   const sections = findSections(index, query, parsedQuery, cropId);
   return {

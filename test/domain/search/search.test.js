@@ -185,3 +185,35 @@ test('finds names before any pest text is indexed', () => {
   }
   expect(searchCatalog(index, 'mummies').sections).toEqual([]);
 });
+
+test('a product name that starts like a list of group codes finds the product', () => {
+  const bundle = createBundle({
+    tradeProducts: createBundle().tradeProducts.map(product =>
+      product.id === 'phosmet-w'
+        ? { ...product, name: '3,4-D Amine' }
+        : product,
+    ),
+  });
+  expect(findNames('3,4-D Amine', { bundle })).toEqual(['3,4-D Amine']);
+});
+
+describe('two crops whose names end in the same word', () => {
+  const bundle = createBundle({
+    crops: [
+      { id: 'peach', name: 'Bunch grape', sortOrder: 0 },
+      { id: 'apple', name: 'Muscadine grape', sortOrder: 1 },
+    ],
+  });
+
+  test('the full name chooses the crop', () => {
+    expect(
+      findNames('muscadine grape rot', { bundle, cropId: 'peach' })[0],
+    ).toBe('Bitter rot');
+  });
+
+  test('the shared word keeps the current crop first', () => {
+    expect(findNames('grape rot', { bundle, cropId: 'apple' })[0]).toBe(
+      'Bitter rot',
+    );
+  });
+});

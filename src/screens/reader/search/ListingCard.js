@@ -8,7 +8,12 @@ import { GAP, RADII } from '../../../theme';
 const ListingCard = ({ crop, accessory, children }) => (
   <Card testID="listing-card">
     <View style={styles.heading}>
-      <MediaImage mediaKey={crop.imageKey} kind="crop" style={styles.picture} />
+      <MediaImage
+        mediaKey={crop.imageKey}
+        kind="crop"
+        cropName={crop.name}
+        style={styles.picture}
+      />
       <AppText role="heading" variant="heading" style={styles.name}>
         {crop.name}
       </AppText>

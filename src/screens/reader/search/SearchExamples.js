@@ -8,8 +8,10 @@ import { formatGroups } from '../../../i18n/format';
 
 const listExamples = (t, catalog, cropId) => {
   const crop = catalog.getCrop(cropId) ?? catalog.getCrops()[0];
-  const [pest] = catalog.getCropPests(crop?.id);
-  const [product] = catalog.findRows('tradeProducts', 'cropId', crop?.id);
+  const pests = catalog.getCropPests(crop?.id);
+  const pest =
+    pests.find(({ id }) => catalog.getPestProducts(id).length > 0) ?? pests[0];
+  const [product] = catalog.getPestProducts(pest?.id);
   const [ingredient] = catalog.getProductIngredients(product?.id);
   const [group] = catalog.getProductGroups(product?.id, pest?.kind);
   return [
