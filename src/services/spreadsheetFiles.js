@@ -24,13 +24,13 @@ const readPickedFile = async (fileSystem, filePath) => {
 
 /** Returns `{ fileName, contentBase64 }`, or null if the editor picks nothing. */
 export const pickSpreadsheet = async ({ fileSystem, pickDocument }) => {
-  let document, contentBase64;
+  let pickedFile, contentBase64;
   try {
-    document = await pickDocument({ kind: 'spreadsheet' });
-    if (!document) {
+    pickedFile = await pickDocument({ kind: 'spreadsheet' });
+    if (!pickedFile) {
       return null;
     }
-    contentBase64 = await readPickedFile(fileSystem, document.filePath);
+    contentBase64 = await readPickedFile(fileSystem, pickedFile.filePath);
   } catch (cause) {
     throw new SpreadsheetFileError({ code: 'pick_failed' }, cause);
   }
@@ -40,7 +40,7 @@ export const pickSpreadsheet = async ({ fileSystem, pickDocument }) => {
       limit: MAX_SPREADSHEET_BYTES,
     });
   }
-  return { fileName: document.fileName, contentBase64 };
+  return { fileName: pickedFile.fileName, contentBase64 };
 };
 
 export const shareSpreadsheet = async ({ fileSystem, shareFile }, file) => {

@@ -24,6 +24,7 @@ test('a season update goes from a CSV file to a published version', async ({
   await selectOption(page, 'Pest', 'Brown rot');
   await pressButton(page, 'Preview changes');
   await page.getByRole('radio', { name: 'Replace 6 fl oz' }).click();
+  await page.getByRole('radio', { name: 'Yes, keep the note' }).click();
   await page.getByRole('radio', { name: 'Yes, it is Penthiopyrad' }).click();
   await pressButton(page, 'Preview changes');
   await pressButton(page, 'Show');
@@ -42,6 +43,7 @@ test('a season update goes from a CSV file to a published version', async ({
   };
   await expect.poll(fetchProducts).toMatchObject({
     'Captan 80 WDG': { reiHours: 96 },
+    'Cyprodinil 75 WG': { phiDays: 1, phiNote: 'Bloom sprays only' },
     'Fenbuconazole 2F': { rateText: '8 fl oz' },
     'Penthiopyrad 1.67 SC': { phiDays: null, phiNote: 'Until petal fall' },
     'Example 4 SC': { phiDays: 7, reiHours: 12 },

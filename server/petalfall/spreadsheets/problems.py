@@ -27,6 +27,16 @@ ROW_MESSAGES = {
     "uncalculated_formula": "The formula has no saved result. Open the file in a spreadsheet "
     "program and save it again.",
     "struck_out": '"{value}" is struck out. Delete it or remove the strikethrough.',
+    "cell_comment": "The cell has a comment, which may qualify the interval. Move the comment "
+    "into the cell or a note column, or delete it.",
+    "merged_number": '"{value}" is merged over two columns. Give each column its own value.',
+    "continued_row": 'The row seems to continue in the next one with "{value}". Put that text '
+    "in this row, or delete it.",
+    "ditto_mark": '"{value}" refers to another row. Write the value out.',
+    "not_labeled": '"{value}" says that the product may not be used on this crop.',
+    "other_crop_column": "The column is for another crop than {crop}.",
+    "swapped_intervals": '"{value}" has a PHI in hours and an REI in days, so the two may be '
+    "swapped. Give each its own column.",
     "too_long": "The cell is longer than {limit} characters.",
     "date_value": '"{value}" is a date or time, probably converted by the spreadsheet program. '
     "Format the column as text and type the value again.",
@@ -63,6 +73,9 @@ NOTICE_MESSAGES = {
     "disagree is left out.",
     "lowest_rating": "The columns {headers} all rate one pest. The lowest rating is taken.",
     "converted_ratings": "Ratings are converted to 0-4, never upward: {mapping}.",
+    "assumed_scale": "The file states no rating scale and has no 5, so 0-4 is assumed. If the "
+    'scale is 0-5, add "(0-5)" to the header.',
+    "hidden_rows": "Hidden rows are read too: {rows}.",
     "other_sheets": 'Only the sheet "{sheet}" is read. The others are: {sheets}.',
     "text_row": '"{value}" is taken for a heading, a total or a footnote and is not imported.',
     "name_list": '"{value}" is taken for one name. If it lists several, give each its own row.',

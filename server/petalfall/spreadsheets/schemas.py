@@ -46,7 +46,7 @@ FileFormat = Literal["xlsx", "csv"]
 Rating = Annotated[int, Field(ge=0, le=4)]
 RatingScale = Literal[4, 5]
 Severity = Literal["file", "row", "notice"]
-QuestionType = Literal["nearMatch", "newRate", "whichProduct", "whichValue"]
+QuestionType = Literal["nearMatch", "newRate", "whichProduct", "whichValue", "oldNote"]
 
 # A bundle row as JSON, so that a change keeps absent and unknown fields as they are.
 Row = dict[str, Any]
@@ -151,6 +151,7 @@ class ImportLayout(ApiModel):
     headings: list[str] = Field(description="Samples of the one-cell rows between data rows.")
     has_blank_cells: bool = Field(description="A crop or pest cell is blank below a filled one.")
     rating_scale: RatingScale | None = Field(description="Null without numbers or plus signs.")
+    is_rating_scale_ambiguous: bool = Field(description="The file fits both 0-4 and 0-5.")
     ratings: list[RatingMapping]
     problems: list[Problem] = Field(description="Those about the file as a whole.")
 
@@ -170,7 +171,7 @@ class Question(ApiModel):
     field: ColumnField
     name: str
     context: str | None = Field(default=None, description="The crop or pest concerned.")
-    value: str | None = Field(default=None, description="The file's rate.")
+    value: str | None = Field(default=None, description="The file's rate or interval.")
     choices: list[Choice]
     rows: list[int] = Field(default=[])
     answer: str | None = None

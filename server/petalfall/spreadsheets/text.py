@@ -6,6 +6,7 @@ from functools import lru_cache
 
 KEY_CACHE_SIZE = 2048
 SUPERSCRIPTS = "⁰¹²³⁴⁵⁶⁷⁸⁹ᵃᵇᶜᵈᵉᶠᵍʰⁱʲᵏˡᵐⁿᵒᵖʳˢᵗᵘᵛʷˣʸᶻ"
+SUPERSCRIPT_TABLE = str.maketrans("0123456789abcdefghijklmnoprstuvwxyz", SUPERSCRIPTS)
 FOOTNOTE_MARKS = f"*†‡§{SUPERSCRIPTS}"
 
 # Characters that are invisible or that XML cannot hold, apart from white space.
@@ -28,6 +29,10 @@ def clean_text(text: str) -> str:
 
 def normalize_dashes(text: str) -> str:
     return DASHES.sub("-", text)
+
+
+def format_superscript(text: str) -> str:
+    return text.lower().translate(SUPERSCRIPT_TABLE)
 
 
 def strip_footnote_marks(text: str) -> str:

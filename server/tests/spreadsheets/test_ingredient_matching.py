@@ -21,10 +21,21 @@ def test_keeps_an_unknown_mixture_whole_with_all_of_its_groups():
 
 def test_splits_a_mixture_of_known_ingredients_without_changing_them():
     parts = import_parts()
-    result = import_records(MIXTURE | {"Efficacy": "4"}, tables=parts.tables)
+    result = import_records(MIXTURE, tables=parts.tables)
     assert get_ingredient_names(result) == ["Alphazole", "Betamide"]
     assert result.tables["activeIngredients"] == parts.tables["activeIngredients"]
-    assert result.get_ratings() == parts.get_ratings()
+
+
+def test_keeps_a_rated_mixture_whole_so_that_its_rating_is_stored():
+    parts = import_parts()
+    result = import_records(MIXTURE | {"Efficacy": "1"}, tables=parts.tables)
+    assert result.get_ratings() == parts.get_ratings() | {("Brown rot", "alphazole & betamide"): 1}
+
+
+def test_gives_the_rating_of_a_stored_mixture_to_none_of_its_parts():
+    stored = import_records(MIXTURE, tables=import_parts().tables)
+    result = import_records(MIXTURE | {"Efficacy": "4"}, tables=stored.tables)
+    assert result.changes == []
     assert "mixture_values" in result.codes
 
 

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.spreadsheets.support import create_rows, import_file, write_csv
+from tests.spreadsheets.support import create_rows, describe_layout, import_file, write_csv
 
 
 def import_ratings(cells, header="Efficacy", footnote=None, **options):
@@ -62,3 +62,28 @@ def test_takes_no_lone_star_for_a_rating():
 
 def test_takes_one_stray_number_for_a_typing_error():
     assert [item.row for item in import_ratings(["3", "44", "2"]).errors] == [3]
+
+
+def test_reads_no_small_number_among_percentages():
+    assert import_ratings(["95%", "80%", "4"]).error_codes == ["invalid_rating"] * 3
+
+
+def test_lowers_a_rating_as_the_legend_says():
+    legend = "1 = no control, 2 = poor, 3 = good, 4 = excellent"
+    assert convert_ratings(["1", "2", "3", "4"], footnote=legend) == [0, 1, 3, 4]
+
+
+@pytest.mark.parametrize(
+    ("header", "cell", "expected"),
+    [
+        ("Efficacy", "4", True),
+        ("Efficacy", "+++", True),
+        ("Efficacy", "5", False),
+        ("Efficacy", "G", False),
+        ("Efficacy (0-4)", "4", False),
+    ],
+)
+def test_reports_a_file_that_fits_both_scales(header, cell, expected):
+    layout = describe_layout(write_csv(create_rows({header: cell})))
+    assert layout.is_rating_scale_ambiguous == expected
+    assert ("assumed_scale" in [problem.code for problem in layout.problems]) == expected

@@ -59,6 +59,16 @@ def test_refuses_a_workbook_with_too_many_rows():
     assert get_refusal(content).code == "too_many_rows"
 
 
+def test_refuses_a_workbook_with_a_million_formatted_rows():
+    assert get_refusal(append_sheet_rows(b'<row ht="9"/>' * 1_000_000)).code == "too_many_cells"
+
+
+def test_refuses_an_oversized_sheet_before_parsing_it():
+    malformed_xml = b"<row>&</row>"
+    content = append_sheet_rows(malformed_xml + b"<row><c><v>1</v></c></row>" * 60_000)
+    assert get_refusal(content).code == "too_many_rows"
+
+
 def test_refuses_a_workbook_with_an_endless_row():
     content = append_sheet_rows(b"<row>" + b"<c/>" * 200_000 + b"</row>")
     assert get_refusal(content).code == "too_many_cells"

@@ -3,6 +3,8 @@
 import io
 from zipfile import ZIP_DEFLATED, ZipFile
 
+from openpyxl.xml.constants import SHARED_STRINGS
+
 from tests.spreadsheets.support import write_xlsx
 
 SHEET_PART = "xl/worksheets/sheet1.xml"
@@ -20,3 +22,17 @@ def replace_in_part(part_name, old, new):
 
 def append_sheet_rows(xml):
     return replace_in_part(SHEET_PART, b"</sheetData>", xml + b"</sheetData>")
+
+
+def create_shared_string_workbook(string_xml):
+    """Return `WORKBOOK` with its PHI cell holding a shared string, as Excel writes text."""
+    content = replace_in_part(SHEET_PART, b't="n"><v>7</v>', b't="s"><v>1</v>')
+    declaration = f'<Override PartName="/xl/sharedStrings.xml" ContentType="{SHARED_STRINGS}"/>'
+    output = io.BytesIO()
+    with ZipFile(io.BytesIO(content)) as source, ZipFile(output, "w") as target:
+        for name in source.namelist():
+            target.writestr(
+                name, source.read(name).replace(b"</Types>", f"{declaration}</Types>".encode())
+            )
+        target.writestr("xl/sharedStrings.xml", f"<sst><si/>\n<si>{string_xml}</si>\n</sst>")
+    return output.getvalue()

@@ -6,7 +6,7 @@ const CHOICE_PROBLEM_CODES = ['missing_crop_column', 'missing_pest_column'];
 export const hasColumn = (layout, ...fields) =>
   layout.columns.some(column => fields.includes(column.field));
 
-/** Returns which of "crop", "pest" and "kind" the file leaves to the editor. */
+/** Returns which of "crop", "pest", "kind" and "ratingScale" the file leaves to the editor. */
 export const getNeededChoices = (layout, { headingField }) =>
   Object.entries({
     crop: ['crop', 'cropId'],
@@ -17,12 +17,13 @@ export const getNeededChoices = (layout, { headingField }) =>
       ([name, fields]) =>
         name !== headingField && !hasColumn(layout, ...fields),
     )
-    .map(([name]) => name);
+    .map(([name]) => name)
+    .concat(layout.isRatingScaleAmbiguous ? ['ratingScale'] : []);
 
 export const getMissingChoices = (layout, options) => {
   const values = { ...options, kind: options.kind ?? layout.suggestedKind };
   return getNeededChoices(layout, options).filter(
-    name => !values[name]?.trim(),
+    name => !String(values[name] ?? '').trim(),
   );
 };
 

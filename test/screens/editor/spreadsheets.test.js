@@ -106,6 +106,34 @@ describe('import', () => {
     });
   });
 
+  test('a file that fits two rating scales needs one chosen', async () => {
+    await openColumns(() =>
+      createLayout({ ratingScale: 4, isRatingScaleAmbiguous: true }),
+    );
+    await expectText('Choose the rating scale to continue.');
+    expect(screen.getByRole('radio', { name: '0–4' })).not.toBeChecked();
+    await press('0–5', 'radio');
+    await waitFor(() =>
+      expect(screen.getByRole('button', { name: /^Preview ch/ })).toBeEnabled(),
+    );
+    expect(lastBody.options.ratingScale).toBe(5);
+  });
+
+  test('a question about an old note shows the note and the new interval', async () => {
+    const choices = ['keep', 'remove'].map(id => ({ id, label: 'If bagged' }));
+    await openPreview(() => ({
+      questions: [
+        createQuestion('q1', 'oldNote', [], {
+          field: 'rei',
+          value: '48',
+          choices,
+        }),
+      ],
+    }));
+    await expectText(/changes the REI to 48 hours/);
+    await expectText('If bagged');
+  });
+
   test('accepted changes reach the draft and are undone in one step', async () => {
     await openPreview(() => ({ changes: [PHI_CHANGE] }));
     await press('Add 1 change to draft');

@@ -13,12 +13,11 @@ from petalfall.spreadsheets.matching.context import MatchContext
 from petalfall.spreadsheets.matching.mode_groups import add_mode_groups
 from petalfall.spreadsheets.matching.replacement import remove_absent_rows
 from petalfall.spreadsheets.matching.statements import PRODUCT_FIELDS, MatchedRow, Statement
-from petalfall.spreadsheets.parsing.entries import NOTE_FIELDS
+from petalfall.spreadsheets.parsing.entries import AMOUNT_FIELDS, NOTE_FIELDS
 from petalfall.spreadsheets.parsing.intervals import Interval
 from petalfall.spreadsheets.parsing.layout import Layout
-from petalfall.spreadsheets.schemas import ColumnField, Row
+from petalfall.spreadsheets.schemas import Row
 
-AMOUNT_FIELDS: dict[ColumnField, str] = {"phi": "phiDays", "rei": "reiHours"}
 # What a blank cell means when a crop's tables are replaced. Any other field becomes null.
 BLANK_VALUES = {
     "rateText": "",
@@ -80,11 +79,10 @@ class ChangeBuilder:
                 continue
             note_field = NOTE_FIELDS[field]
             values[amount_field] = interval.amount
-            if self._layout.get_columns(note_field):
-                clears_note = is_replacing
-            else:
-                # A note without a number stood in the very cell that now holds a number.
-                clears_note = statement.row.get(amount_field) is None
+            # A note belongs to its number. One that the editor keeps is in `interval` already.
+            clears_note = statement.row.get(amount_field) != interval.amount or (
+                is_replacing and self._layout.get_columns(note_field)
+            )
             if interval.note or clears_note:
                 values[note_field] = interval.note
         return values

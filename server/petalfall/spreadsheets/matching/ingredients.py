@@ -65,7 +65,10 @@ class IngredientMatcher:
         codes = {code for row in parts for code in split_group_code(row.get("groupCode"))}
         group = entry.values.get("group")
         has_same_groups = group is None or codes == set(split_group_code(group.code))
-        return parts if len(names) > 1 and all(found) and has_same_groups else []
+        # The rating or EIQ of a mixture fits none of its parts, so it needs a row of its own.
+        has_measures = entry.pest_ratings or entry.values.keys() & {"efficacy", "fieldEIQ"}
+        is_divisible = not has_measures or all(row in linked for row in parts)
+        return parts if len(names) > 1 and all(found) and has_same_groups and is_divisible else []
 
     def _match_name(
         self, name: str, entry: Entry, scheme: Scheme | None, linked: list[Row]

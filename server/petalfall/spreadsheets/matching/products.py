@@ -3,7 +3,7 @@
 from collections import defaultdict
 
 from petalfall.spreadsheets.matching.context import NEW_CHOICE, MatchContext, NameIndex
-from petalfall.spreadsheets.parsing.entries import Entry
+from petalfall.spreadsheets.parsing.entries import AMOUNT_FIELDS, NOTE_FIELDS, Entry
 from petalfall.spreadsheets.problems import RowError
 from petalfall.spreadsheets.schemas import Choice, QuestionType, Row
 from petalfall.spreadsheets.text import get_name_key, get_text_key
@@ -96,6 +96,28 @@ class ProductMatcher:
             question_type: QuestionType = "newRate" if has_new_rate else "whichProduct"
             return self._ask_for_product(question_type, entry, crop, products)
         return None
+
+    def ask_about_old_notes(self, entry: Entry, crop: Row, product: Row) -> None:
+        """Where a number changes, its stored note may be obsolete or may still protect workers."""
+        for field, note_field in NOTE_FIELDS.items():
+            interval, note = entry.values.get(field), product.get(note_field)
+            stored_amount = product.get(AMOUNT_FIELDS[field])
+            if not note or not interval or interval.note:
+                continue
+            if stored_amount in (None, interval.amount):
+                continue
+            answer = self._context.ask(
+                [entry.row_number],
+                (product["id"], crop["id"], interval.amount),
+                type="oldNote",
+                field=field,
+                name=product["name"],
+                context=crop["name"],
+                value=str(interval),
+                choices=[Choice(id="keep", label=note), Choice(id="remove", label=note)],
+            )
+            if answer == "keep":
+                entry.values[field] = interval._replace(note=note)
 
     def match_product(self, entry: Entry, crop: Row, pests: list[Row]) -> Row | None:
         context, values = self._context, entry.values

@@ -139,6 +139,8 @@ class RowMatcher:
         kind = pests[0].kind if pests else values.get("kind", self._default_kind)
         scheme = get_stated_scheme(entry) or SCHEME_BY_KIND.get(kind)
         ingredients = self._ingredient_matcher.match_ingredients(entry, product, scheme)
+        if product:
+            self._product_matcher.ask_about_old_notes(entry, crop, product)
         directions = {str(field): values[field] for field in PRODUCT_FIELDS if field in values}
 
         if not product and (directions or not (ingredients or "pestId" in values)):

@@ -34,7 +34,13 @@ DECIMAL_POINT = re.compile(r"\d\.\d\d?(?![\d.])")
 COMMA_IN_NUMBER = re.compile(r"(?<=\d),(?=\d)")
 THOUSANDS = re.compile(r"(?<![\d.,])[1-9]\d{0,2}([.,])\d{3}(?!\d)")
 
-HEADER_RATE_UNIT = re.compile(rf"\b(?:{RATE_UNITS})\b(?: a\.?i\b\.?)?|%", re.IGNORECASE)
+DITTO_MARK = re.compile(r"[\"“”″〃]|''|ditto|idem|(same( as)?|as|see) above|same", re.IGNORECASE)
+NOT_LABELED = re.compile(
+    r"nl|not (labell?ed|registered|allowed)|do not (use|apply)\.?", re.IGNORECASE
+)
+
+HEADER_RATE_UNIT = re.compile(rf"\b(?:{RATE_UNITS})\b|%", re.IGNORECASE)
+ACTIVE_INGREDIENT = re.compile(r"\b(a\.?i\b\.?|active ingredient)", re.IGNORECASE)
 HEADER_RATE_BASIS = re.compile(
     r"(?:/|\bper\b) ?((?:[\d,]+ ?)?(?:gal\w*|ha|hectare|l|liters?|sq\.? ?ft|trees?|vines?))\b",
     re.IGNORECASE,
@@ -134,6 +140,8 @@ def parse_amount(text: str, header: str, style: DecimalStyle) -> str:
     units = HEADER_RATE_UNIT.findall(HEADER_RATE_BASIS.sub("", header))
     if len(units) == 1 and is_bare_amount(text):
         text = f"{text} {units[0]}"
+    if ACTIVE_INGREDIENT.search(header) and not ACTIVE_INGREDIENT.search(text):
+        text = f"{text} ai"
     if basis and not re.search(r"%|\bper\b|[a-z.] ?/", text, re.IGNORECASE):
         text = f"{text}/{basis[1]}"
     return text

@@ -4,8 +4,8 @@ import re
 from collections import defaultdict
 from dataclasses import dataclass, replace
 
-from petalfall.spreadsheets.parsing.cells import KINDS
-from petalfall.spreadsheets.parsing.headers import get_header_words, match_header
+from petalfall.spreadsheets.parsing.cells import HEADER_RATE_BASIS, KINDS
+from petalfall.spreadsheets.parsing.headers import CROP_NAMES, get_header_words, match_header
 from petalfall.spreadsheets.parsing.pairs import PAIRED_FIELDS
 from petalfall.spreadsheets.parsing.ratings import UNRATED_TEXTS, is_rating, normalize_rating
 from petalfall.spreadsheets.parsing.table import Table
@@ -26,12 +26,8 @@ NON_PEST_WORDS = re.compile(
     r"|costs?|prices?|risk|resistance|rainfast\w*|residual|persistence|longevity|systemic|safety"
     r"|phytotox\w*|toxicity|predat\w+|parasit\w+|beneficials?|enemies|notes?|comments?|units?"
     r"|restrictions?|stock|class|id|unnamed|column|index|applications?|sprays?|protectant"
-    r"|curative|eradicant|phi|rei)\b"
-)
-# A guide's PHI table has a column per crop, whose small numbers are not ratings.
-CROP_NAMES = re.compile(
-    r"((apple|pear|peach|nectarine|plum|prune|apricot|cherr|grape|muscadine|fig|pecan|citrus"
-    r"|\w+berr|bramble|stone fruit|pome fruit)(y|ies|e?s)? ?(and )?)+"
+    r"|curative|eradicant|phi|rei|lady ?(beetles?|bugs?)|lacewings?|syrphids?|spiders|earthworms?"
+    r"|fish|birds)\b"
 )
 RATING_WORDS = re.compile(
     r"\(\d ?\W ?\d\)|\b(probable |relative )?(efficacy|effectiveness|effect|ratings?)\b"
@@ -154,6 +150,10 @@ def resolve_rivals(field: ColumnField, rivals: list[Column]) -> list[Column]:
     if field in ("pestRating", "efficacy"):
         return []
     plain_columns = [column for column in rivals if not column.qualifier]
+    if field == "rateText":
+        # The rate per acre wins over one per 100 gallons.
+        per_acre = [item for item in plain_columns if not HEADER_RATE_BASIS.search(item.header)]
+        plain_columns = per_acre or plain_columns
     is_undecidable = field in DIRECTION_FIELDS and (
         not plain_columns or (field != "rateText" and len(plain_columns) < len(rivals))
     )

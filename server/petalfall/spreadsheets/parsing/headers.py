@@ -19,13 +19,18 @@ PRODUCT = r"(trade|brand|commercial|product) ?names?|products?|brand|producto"
 INGREDIENT = (
     r"(active )?ingredients?|actives?|a ?i|ingrediente activo|(common|chemical|generic) names?"
 )
-NOTE = r"notes?|comments?|remarks?|restrictions?|text"
+NOTE = r"notes?|comments?|remarks?|restrictions?|exceptions?|conditions?|details?|text"
 SEASON = r"season|seasonal|year|yr|annual"
 LIMIT = r"max|maximum|limit|total"
 HOUR_UNITS = r"h|hrs?|hours?|horas?"
 DAY_UNITS = r"d|days?|d[ií]as?"
 WEEK_UNITS = r"wks?|weeks?|semanas?"
 RATE_UNITS = r"fl\.? ?oz|oz|ounces?|lbs?|pounds?|pts?|pints?|qts?|quarts?|gal|ml|l|kg|g"
+
+CROP_GROUPS = r"citrus|bramble|caneberr|stone fruit|pome fruit"
+CROPS = r"apple|pear|peach|nectarine|plum|prune|apricot|cherr|grape|muscadine|fig|pecan|\w+berr"
+# A guide's PHI table has a column per crop.
+CROP_NAMES = re.compile(rf"(({CROP_GROUPS}|{CROPS})(y|ies|e?s)? ?(and )?)+")
 
 # The first pattern that matches decides. A header with words left over is a qualified match.
 HEADER_PATTERNS: list[tuple[ColumnField | None, str]] = [
@@ -37,7 +42,8 @@ HEADER_PATTERNS: list[tuple[ColumnField | None, str]] = [
     ("reiAndPhi", rf"^({REI}) ((and|{HOUR_UNITS}) )*({PHI})( ({DAY_UNITS}|{HOUR_UNITS}))*$"),
     (None, rf"({PHI})\b.*\b({REI})|({REI})\b.*\b({PHI})"),
     (None, r"costs?|prices?|id|class|family|stage|timing|scientific|latin|manufacturer|company"),
-    (None, r"^(comments?|notes?|remarks?)"),
+    (None, r"^(comments?|notes?|remarks?|old|previous|prior|former|last year)"),
+    (None, r"^(water|carrier|adjuvant|surfactant)|(rate|amount) of water|on hand|in stock"),
     ("formulation", r"^(product )?formulation$"),
     ("phiNote", rf"({PHI}) ({NOTE})"),
     ("reiNote", rf"({REI}) ({NOTE})"),
@@ -80,7 +86,8 @@ GENERIC_PRODUCT = re.compile(
 )
 FILLER_WORDS = re.compile(
     rf"\b(\d+|s|a|ac|acre|per|in|of|on|for|to|vs|against|the|and|names?|codes?|groups?|no|number"
-    rf"|probable|relative|{HOUR_UNITS}|{DAY_UNITS}|{WEEK_UNITS}|{RATE_UNITS})\b"
+    r"|probable|relative|min|minimum|label|labeled|required|new|current|value|wait|time|period"
+    rf"|interval|{HOUR_UNITS}|{DAY_UNITS}|{WEEK_UNITS}|{RATE_UNITS})\b"
 )
 FOOTNOTE_SUFFIX = re.compile(rf"[{FOOTNOTE_MARKS}]|(?<=[A-Za-z])\d\b")
 
@@ -134,6 +141,11 @@ def score_header(cells: list[str]) -> int:
 
 def is_header(cells: list[str]) -> bool:
     return score_header(cells) >= 2
+
+
+def find_crop_stems(qualifier: str) -> list[str]:
+    """Return the crops that `qualifier` names, or nothing if it names a group of crops."""
+    return [] if re.search(CROP_GROUPS, qualifier) else re.findall(rf"\b(?:{CROPS})", qualifier)
 
 
 def find_header_scheme(header: str) -> Scheme | None:

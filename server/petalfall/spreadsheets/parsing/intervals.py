@@ -12,7 +12,10 @@ from petalfall.spreadsheets.parsing.cells import (
     parse_number,
     refuse_date,
 )
+from petalfall.spreadsheets.parsing.columns import Column
+from petalfall.spreadsheets.parsing.footnotes import Footnotes, is_definition
 from petalfall.spreadsheets.parsing.headers import (
+    CROP_NAMES,
     DAY_UNITS,
     HOUR_UNITS,
     WEEK_UNITS,
@@ -27,7 +30,7 @@ HOURS_PER_UNIT: dict[Unit, int] = {"hours": 1, "days": 24, "weeks": 168}
 UNIT_PATTERNS: dict[Unit, str] = {"hours": HOUR_UNITS, "days": DAY_UNITS, "weeks": WEEK_UNITS}
 DURATION = re.compile(
     rf"(?P<number>{DECIMAL_NUMBER.pattern})[ -]?(?P<unit>{'|'.join(UNIT_PATTERNS.values())})?\.?"
-    rf" ?(?P<mark>[{FOOTNOTE_MARKS}]*)",
+    rf" ?([{FOOTNOTE_MARKS}]+(,[{FOOTNOTE_MARKS}]+)*)?",
     re.IGNORECASE,
 )
 POSSIBLE_PAIR = re.compile(r"[1-9]\d*,(?!0$)\d+")
@@ -60,16 +63,34 @@ def convert_duration(amount: float, unit: Unit, stored_unit: Unit) -> float:
     return math.ceil(hundredths) / 100
 
 
+def add_notes(interval: Interval, notes: list[str]) -> Interval:
+    texts = dict.fromkeys(filter(None, [interval.note, *notes]))
+    return Interval(interval.amount, "; ".join(texts) or None)
+
+
 class IntervalParser:
     """Parses the cells of one column into intervals counted in `stored_unit`."""
 
     def __init__(
-        self, header: str, stored_unit: Unit, style: DecimalStyle, footnotes: dict[str, str]
+        self, column: Column, stored_unit: Unit, style: DecimalStyle, footnotes: Footnotes
     ) -> None:
-        self._header_units = find_units(header) or [stored_unit]
+        stated_unit = footnotes.find_unit(column.field, column.header)
+        units = find_units(column.header) or find_units(stated_unit)
+        if column.part_index is not None:
+            # In "PHI/REI (days/hours)" each has its usual unit; "PHI/REI (hours)" is ambiguous.
+            units = [] if len(units) > 1 else list({*units, stored_unit})
+        self._header_units = units or [stored_unit]
         self._stored_unit = stored_unit
         self._style = style
         self._footnotes = footnotes
+        # A condition in the header, as in "REI (thinning)" or "PHI*", holds for every cell.
+        has_condition = column.qualifier and not CROP_NAMES.fullmatch(column.qualifier)
+        self._header_notes = [column.header] if has_condition else []
+        self._header_notes += [
+            note
+            for note in footnotes.resolve_marks(column.header)
+            if note != column.header and not is_definition(note)
+        ]
 
     def _get_header_unit(self, text: str) -> Unit:
         if len(self._header_units) > 1:
@@ -79,6 +100,10 @@ class IntervalParser:
     def __call__(self, text: str) -> Interval | None:
         if is_unknown(text):
             return None
+        interval = self._parse_text(text)
+        return add_notes(interval, [*self._footnotes.resolve_marks(text), *self._header_notes])
+
+    def _parse_text(self, text: str) -> Interval:
         refuse_date(text)
         plain_text = normalize_dashes(text)
         match = DURATION.fullmatch(plain_text)
@@ -95,6 +120,4 @@ class IntervalParser:
             raise RowError("ambiguous_number", value=text)
         unit = find_units(match["unit"])[0] if match["unit"] else self._get_header_unit(text)
         amount = convert_duration(parse_number(number, self._style) or 0, unit, self._stored_unit)
-        # A footnote qualifies the number, so it stays with it as a note.
-        mark = match["mark"]
-        return Interval(amount, self._footnotes.get(mark, text) if mark else None)
+        return Interval(amount, None)

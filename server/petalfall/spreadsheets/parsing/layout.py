@@ -1,6 +1,5 @@
 """What is known of a sheet before its rows are parsed, and what the editor is told about it."""
 
-import re
 from typing import get_args
 
 from openpyxl.utils import get_column_letter
@@ -14,8 +13,9 @@ from petalfall.spreadsheets.parsing.columns import (
     group_columns,
     map_columns,
 )
+from petalfall.spreadsheets.parsing.footnotes import Footnotes
 from petalfall.spreadsheets.parsing.headers import find_header_kinds
-from petalfall.spreadsheets.parsing.ratings import RatingTable, find_stated_top
+from petalfall.spreadsheets.parsing.ratings import RatingTable
 from petalfall.spreadsheets.parsing.table import find_table
 from petalfall.spreadsheets.problems import ColumnLabel, create_problem, format_list, shorten_text
 from petalfall.spreadsheets.reading.grid import Grid
@@ -26,11 +26,9 @@ from petalfall.spreadsheets.schemas import (
     ImportOptions,
     Problem,
 )
-from petalfall.spreadsheets.text import FOOTNOTE_MARKS
 
 SAMPLE_COUNT = 3
 MAX_LISTED_RATINGS = 60
-FOOTNOTE = re.compile(rf"([{FOOTNOTE_MARKS}]+) ?(.+)")
 
 
 class Layout:
@@ -47,11 +45,12 @@ class Layout:
         self.decimal_style = self._detect_decimal_style()
         self.suggested_kind = self._suggest_kind()
         notes = [*self.table.titles, *self.table.text_rows.values()]
-        self.footnotes = {match[1]: match[2] for note in notes if (match := FOOTNOTE.match(note))}
+        self.footnotes = Footnotes(notes)
         rating_columns = self.get_columns("efficacy", "pestRating")
         self.ratings = RatingTable(
             self._list_cells(rating_columns),
-            find_stated_top((column.header for column in rating_columns), notes),
+            [column.header for column in rating_columns],
+            notes,
             options,
         )
 
@@ -129,6 +128,10 @@ class Layout:
             problems.append(
                 create_problem("other_sheets", sheet=sheet, sheets=format_list(other_sheets))
             )
+        if self.grid.hidden_rows:
+            problems.append(create_problem("hidden_rows", rows=format_list(self.grid.hidden_rows)))
+        if self.ratings.is_scale_ambiguous and not self.options.rating_scale:
+            problems.append(create_problem("assumed_scale"))
         rated = [item for item in self.ratings.list_mappings() if item.rating is not None]
         if any(item.text not in (str(item.rating), f"{item.rating}.0") for item in rated):
             mapping = ", ".join(f"{item.text} → {item.rating}" for item in rated)
@@ -157,6 +160,7 @@ class Layout:
             headings=list(map(shorten_text, headings[:SAMPLE_COUNT])),
             has_blank_cells=self._has_blank_cells(),
             rating_scale=self.ratings.scale,
+            is_rating_scale_ambiguous=self.ratings.is_scale_ambiguous,
             ratings=self.ratings.list_mappings()[:MAX_LISTED_RATINGS],
             problems=self.list_problems(),
         )

@@ -11,6 +11,7 @@ from petalfall.spreadsheets.text import normalize_dashes, strip_footnote_marks
 
 TOP_RATING = 4
 MAX_RATING_LENGTH = 40
+MAX_LEGEND_LENGTH = 500
 
 UNKNOWN_TEXTS = frozenset(
     {
@@ -41,14 +42,19 @@ WORD_RATINGS = {
     **dict.fromkeys(["VG", "VERY GOOD", "MUY BUENA", "G", "GOOD", "BUENA", "EFFECTIVE"], 3),
     **dict.fromkeys(["F", "FAIR", "REGULAR", "MODERATE", "MODERATELY EFFECTIVE"], 2),
     **dict.fromkeys(["P", "POOR", "DEFICIENTE", "SLIGHT", "SLIGHTLY EFFECTIVE"], 1),
-    **dict.fromkeys(INEFFECTIVE_TEXTS, 0),
+    **dict.fromkeys([*INEFFECTIVE_TEXTS, "VP", "VERY POOR"], 0),
 }
 
 RANGE_SEPARATOR = re.compile(r" ?[-/] ?| TO ")
 NUMBER = re.compile(r"[0-9]{1,3}([.,][0-9]{1,2})?")
 STATED_SCALE = re.compile(r"(?<![\w.,-])[01] ?(?:-|to) ?(\d{1,3})(?![\w.,-]\w)", re.IGNORECASE)
 SCALE_WORDS = re.compile(r"scale|rating|rated|efficacy|effective", re.IGNORECASE)
-BEST_RATING = re.compile(r"(\d+|\++) ?[=:] ?(?:excellent|best|highly|most)", re.IGNORECASE)
+BEST_RATING = re.compile(
+    r"(\d+|\++) ?[=:] ?(?:excellent|best|highly|most|outstanding|complete)", re.IGNORECASE
+)
+LEGEND_ENTRY = re.compile(
+    r"(?<![\w+-])(\d|\++|[A-Z]{1,2}) ?= ?([A-Z][A-Z ]*?) ?(?=[,;.(]|(?<= )\S{1,5} ?=|$)"
+)
 
 
 def normalize_rating(text: str) -> str:
@@ -87,6 +93,16 @@ def find_stated_top(headers: Iterable[str], notes: Iterable[str]) -> float | Non
     return next((int(match[1]) for text in texts if (match := STATED_SCALE.search(text))), None)
 
 
+def parse_legend(notes: Iterable[str]) -> dict[str, int]:
+    """Return the rating of each text that a legend such as "1 = no control" explains."""
+    return {
+        text: WORD_RATINGS[words]
+        for note in notes
+        for text, words in LEGEND_ENTRY.findall(note[:MAX_LEGEND_LENGTH].upper())
+        if words in WORD_RATINGS
+    }
+
+
 def infer_top(level_counts: Counter[float]) -> float:
     """Return the top of the scale. One stray value above 5 is taken for a typing error."""
     high_levels = [level for level in level_counts if level > 5]
@@ -100,18 +116,23 @@ class RatingTable:
     """The mapping of every distinct rating text in one file."""
 
     def __init__(
-        self, cells: Iterable[str], stated_top: float | None, options: ImportOptions
+        self, cells: Iterable[str], headers: list[str], notes: list[str], options: ImportOptions
     ) -> None:
         counts = Counter(normalize_rating(cell) for cell in cells if cell)
         level_counts: Counter[float] = Counter()
         for text, count in counts.items():
-            for level in map(parse_level, split_range(text)):
+            for level in map(parse_level, split_range(text.rstrip(" %"))):
                 if level is not None:
                     level_counts[level] += count
-        top = options.rating_scale or stated_top or infer_top(level_counts)
+        stated_top = find_stated_top(headers, notes)
+        file_top = stated_top or infer_top(level_counts)
+        top = options.rating_scale or file_top
         scales: dict[float, RatingScale] = {4: 4, 5: 5}
         # On any other scale, including a reversed one, only the editor can map the numbers.
         self.scale = scales.get(top) if level_counts else None
+        # Without a 5, a 0-5 file looks like a 0-4 one, and reading it so would round up.
+        self.is_scale_ambiguous = file_top == TOP_RATING and not stated_top and any(level_counts)
+        self._legend = parse_legend(notes)
         self._has_plus_signs = any(text.startswith("+") for text in counts)
         # One or two stars on their own are footnote marks.
         self._has_stars = any(text.startswith("***") for text in counts)
@@ -132,8 +153,11 @@ class RatingTable:
             rating = self._corrections[text]
         # A dash is the lowest step of the plus scale, and elsewhere a missing value.
         elif text not in UNRATED_TEXTS or (text == "-" and self._has_plus_signs):
-            parts = [self._convert_part(part) for part in split_range(text)]
+            texts = split_range(text)
+            parts = [self._convert_part(part) for part in texts]
             is_recognized = None not in parts
+            # The file's own legend may lower a rating, as in "1 = no control".
+            parts += [self._legend[part] for part in texts if part in self._legend]
             rating = min(part or 0 for part in parts) if is_recognized else None
         return RatingMapping(text=text, rating=rating, is_recognized=is_recognized, count=count)
 

@@ -18,10 +18,15 @@ from petalfall.spreadsheets.reading.grid import (
 from petalfall.spreadsheets.schemas import Problem
 from petalfall.spreadsheets.text import FOOTNOTE_MARKS
 
+CONTINUED_FIELDS = ("rateText", "phi", "rei", "phiNote", "reiNote", "phiAndRei", "reiAndPhi")
 FOOTNOTE_START = re.compile(rf"[#{FOOTNOTE_MARKS}]|(notes?|sources?|key|legend) ?:", re.IGNORECASE)
 SUMMARY_LABEL = re.compile(r"((grand |sub-?)?totals?|sum|average|mean)\b:?", re.IGNORECASE)
 UNIT_LABEL = re.compile(
     rf"\(.*\)|\[.*\]|(per |/).*|(in )?(hrs?|hours?|days?|weeks?|{RATE_UNITS})(/.*)?", re.IGNORECASE
+)
+# A unit that spans several columns from the row above their names.
+UNIT_BAND = re.compile(
+    r"((waiting )?(intervals?|periods?),? )?\(?(in )?(hours|days|weeks)\)?|per .*", re.IGNORECASE
 )
 
 
@@ -85,10 +90,12 @@ def is_subheader(upper: GridRow, lower: GridRow) -> bool:
 
 
 def is_superheader(upper: GridRow, lower: GridRow) -> bool:
-    """Whether `upper` names the columns for which the header `lower` has only units."""
+    """Whether `upper` has the names or the units that the header `lower` lacks."""
+    is_title = len(get_distinct_cells(upper)) == 1 and upper.cells[0]
     return lower.number == upper.number + 1 and any(
-        match_header(cell) and UNIT_LABEL.fullmatch(lower.get_cell(index))
-        for index, cell in enumerate(upper.cells)
+        (match_header(upper_cell) and UNIT_LABEL.fullmatch(lower_cell))
+        or (not is_title and UNIT_BAND.fullmatch(upper_cell) and match_header(lower_cell))
+        for upper_cell, lower_cell in zip(upper.cells, lower.cells, strict=False)
     )
 
 
@@ -97,7 +104,8 @@ def combine_labels(upper: str, lower: str) -> str:
         return lower or upper
     upper_match = match_header(upper)
     is_band = upper_match is None or upper_match.field in ("efficacy", "pest", "product")
-    return lower if is_band and not UNIT_LABEL.fullmatch(lower) else f"{upper} {lower}"
+    has_unit = UNIT_LABEL.fullmatch(lower) or UNIT_BAND.fullmatch(upper)
+    return lower if is_band and not has_unit else f"{upper} {lower}"
 
 
 def combine_header_rows(upper: GridRow, lower: GridRow) -> list[str]:
@@ -144,6 +152,15 @@ def separate_shifted_rows(table: Table) -> None:
             )
 
 
+def is_continuation(table: Table, row: GridRow) -> bool:
+    """Whether `row` only adds to a rate or an interval of the data row just above it."""
+    indexes = [index for index, cell in enumerate(row.cells[: len(table.headers)]) if cell]
+    if len(indexes) != 1 or not table.data_rows or table.data_rows[-1].number != row.number - 1:
+        return False
+    match = match_header(table.headers[indexes[0]])
+    return indexes[0] > 0 and match is not None and match.field in CONTINUED_FIELDS
+
+
 def classify_rows(table: Table, rows: list[GridRow], header_rows: list[GridRow]) -> None:
     def get_comparable_cells(row: GridRow) -> dict[int, str]:
         return {index: cell.casefold() for index, cell in enumerate(row.cells) if cell}
@@ -154,7 +171,12 @@ def classify_rows(table: Table, rows: list[GridRow], header_rows: list[GridRow])
         if get_comparable_cells(row) in repeated_headers:
             other_header_row = None
         elif is_text_row(row):
-            table.text_rows[row.number] = " ".join(get_distinct_cells(row))
+            text = " ".join(get_distinct_cells(row))
+            if is_continuation(table, row):
+                number = table.data_rows.pop().number
+                table.problems.append(create_problem("continued_row", number, value=text))
+            else:
+                table.text_rows[row.number] = text
         elif is_other_header(row):
             other_header_row = row.number
         elif other_header_row:

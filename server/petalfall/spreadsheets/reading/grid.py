@@ -33,6 +33,9 @@ class Grid:
     delimiter: str | None = None
     # Problem code by (row number, column index), for defects that the text does not show.
     defects: dict[tuple[int, int], str] = field(default_factory=dict)
+    # The same for defects that matter only in a PHI or REI cell.
+    interval_defects: dict[tuple[int, int], str] = field(default_factory=dict)
+    hidden_rows: list[int] = field(default_factory=list)
 
 
 def check_limit(count: int, limit: int, unit: str) -> None:

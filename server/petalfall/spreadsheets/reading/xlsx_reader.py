@@ -6,12 +6,15 @@ import re
 import warnings
 from bisect import bisect_left, bisect_right
 from collections.abc import Callable
+from functools import cache
 from typing import Any
 from zipfile import ZipFile
 
-from openpyxl.cell.rich_text import CellRichText, TextBlock
+from openpyxl.packaging.relationship import get_dependents, get_rels_path
 from openpyxl.reader.excel import ExcelReader
-from openpyxl.utils import range_boundaries
+from openpyxl.styles.stylesheet import apply_stylesheet
+from openpyxl.utils import coordinate_to_tuple, range_boundaries
+from openpyxl.xml.constants import COMMENTS_NS, SHARED_STRINGS
 
 from petalfall.errors import DomainError, InvalidInputError
 from petalfall.limits import MEBIBYTE
@@ -24,20 +27,19 @@ from petalfall.spreadsheets.reading.grid import (
     check_expansion,
     check_limit,
 )
-from petalfall.spreadsheets.reading.xlsx_scan import SheetScan, format_superscript
-from petalfall.spreadsheets.text import clean_text, format_number
+from petalfall.spreadsheets.reading.xlsx_scan import MAX_TEXT_TOTAL, SheetScan, check_sheet_size
+from petalfall.spreadsheets.reading.xlsx_text import STRIKE_MARK, parse_xml, read_shared_strings
+from petalfall.spreadsheets.text import FOOTNOTE_MARKS, clean_text, format_number
 
 # The bound on the expanded size of the parts that each pattern matches. Worksheets are streamed,
 # shared strings are held in a list, and openpyxl loads whatever else it reads as an object tree.
 PART_LIMITS = {
     r".": 100 * MEBIBYTE,
     r"xl/sharedStrings": 8 * MEBIBYTE,
-    r"(?!xl/(worksheets|sharedStrings|media|drawings|comments|embeddings|pivotCache|calcChain))": (
-        MEBIBYTE
-    ),
+    r"xl/comments": 8 * MEBIBYTE,
+    r"(?!xl/(worksheets/(?!_rels)|sharedStrings|media|drawings|comments|embeddings|pivotCache"
+    r"|calcChain))": MEBIBYTE,
 }
-# Shared strings and merged cells can repeat one long text in any number of cells.
-MAX_TEXT_TOTAL = 32 * MEBIBYTE
 # A quoted or escaped literal in a number format, as in `0 "days"`.
 FORMAT_LITERALS = re.compile(r'"([^"]*)"|\\(.)')
 
@@ -58,14 +60,8 @@ def format_numeric_cell(value: float, number_format: str) -> str:
     if "%" in FORMAT_LITERALS.sub("", positive_format):
         return f"{format_number(value * 100)}%"
     unit = "".join(map("".join, FORMAT_LITERALS.findall(positive_format)))
-    return (
-        f"{format_number(value)} {unit}" if re.search("[A-Za-z%]", unit) else format_number(value)
-    )
-
-
-def format_run(run: TextBlock | str) -> str:
-    is_superscript = isinstance(run, TextBlock) and run.font.vertAlign == "superscript"
-    return format_superscript(str(run)) if is_superscript else str(run)
+    is_significant = re.search(f"[A-Za-z%{FOOTNOTE_MARKS}]", unit)
+    return f"{format_number(value)} {unit}" if is_significant else format_number(value)
 
 
 def format_cell(cell: Any) -> str:
@@ -76,13 +72,12 @@ def format_cell(cell: Any) -> str:
         return format_numeric_cell(value, cell.number_format)
     if isinstance(value, datetime.datetime):
         return value.date().isoformat()
-    if isinstance(value, CellRichText):
-        return "".join(map(format_run, value))
     return str(value)
 
 
-def fill_merged_ranges(rows: list[GridRow], merged_ranges: list[str]) -> None:
+def fill_merged_ranges(grid: Grid, merged_ranges: list[str]) -> None:
     """Copy the value of each range to all of its cells in the non-empty rows."""
+    rows = grid.rows
     numbers = [row.number for row in rows]
     width = max((len(row.cells) for row in rows), default=0)
     cell_count = 0
@@ -99,24 +94,46 @@ def fill_merged_ranges(rows: list[GridRow], merged_ranges: list[str]) -> None:
                 row.cells[first_column - 1 : last_column] = [value] * (
                     last_column - first_column + 1
                 )
+                # One number across two columns would be days in one and hours in the other.
+                if value.isdigit() and last_column > first_column:
+                    grid.interval_defects[row.number, last_column - 1] = "merged_number"
 
 
-def read_sheet(sheet: Any, scan: SheetScan) -> Grid:
-    grid = Grid([], sheet=sheet.title)
+def find_commented_cells(archive: ZipFile, sheet_part: str) -> list[tuple[int, int]]:
+    positions = []
+
+    def start_element(name: str, attributes: dict[str, str]) -> None:
+        if name == "comment":
+            row_number, column_number = coordinate_to_tuple(attributes["ref"])
+            positions.append((row_number, column_number - 1))
+
+    relations_part = get_rels_path(sheet_part)
+    if relations_part in archive.namelist():
+        for relation in get_dependents(archive, relations_part).find(COMMENTS_NS):
+            with archive.open(relation.target) as source:
+                parse_xml(source, start_element)
+    return positions
+
+
+def read_cells(sheet: Any, scan: SheetScan) -> Grid:
+    grid = Grid([], sheet=sheet.title, hidden_rows=sorted(scan.hidden_rows))
     # Some writers declare a wrong extent, which would cut off rows.
     sheet.reset_dimensions()
     cell_count = text_total = 0
+    # Equal cells then share one string.
+    clean_cell = cache(clean_text)
     for number, sheet_row in enumerate(sheet.iter_rows(), start=1):
         cells = []
-        for index, cell in enumerate(sheet_row[:MAX_COLUMNS]):
+        for index, cell in enumerate(sheet_row):
             position = (number, index)
             text = ""
             if cell.value is not None:
-                text = scan.rich_texts.get(position) or format_cell(cell)
+                check_limit(index + 1, MAX_COLUMNS, "columns")
+                text = "".join(scan.text_runs.get(position, ())) or format_cell(cell)
                 text_total += len(text)
                 check_expansion(text_total, MAX_TEXT_TOTAL)
-                text = clean_text(text)
-                if text and cell.font.strike:
+                text = clean_cell(text)
+                if text and (STRIKE_MARK in text or cell.font.strike):
                     grid.defects[position] = "struck_out"
             elif position in scan.formula_cells:
                 text = "="
@@ -125,21 +142,42 @@ def read_sheet(sheet: Any, scan: SheetScan) -> Grid:
         cell_count += len(sheet_row)
         check_limit(cell_count, MAX_CELLS, "cells")
         if any(cells):
-            grid.rows.append(GridRow(number, cells))
-    fill_merged_ranges(grid.rows, scan.merged_ranges)
+            grid.rows.append(GridRow(number, cells[:MAX_COLUMNS]))
+    fill_merged_ranges(grid, scan.merged_ranges)
     check_expansion(sum(len(cell) for row in grid.rows for cell in row.cells), MAX_TEXT_TOTAL)
     return grid
+
+
+def read_sheet(sheet: Any, archive: ZipFile, part_name: str) -> Grid:
+    with archive.open(part_name) as source:
+        grid = read_cells(sheet, SheetScan(source))
+    grid.interval_defects |= dict.fromkeys(find_commented_cells(archive, part_name), "cell_comment")
+    return grid
+
+
+def open_workbook(content: bytes) -> tuple[ExcelReader, dict[str, str]]:
+    """Run the steps of `load_workbook` that cells need. Also return each sheet's part name."""
+    check_part_sizes(content)
+    reader = ExcelReader(io.BytesIO(content), read_only=True, data_only=True, keep_links=False)
+    reader.read_manifest()
+    reader.read_workbook()
+    part_names = {sheet.name: relation.target for sheet, relation in reader.parser.find_sheets()}
+    # This precedes `read_worksheets`, which parses the whole of a sheet that declares no extent.
+    for part_name in set(part_names.values()) & set(reader.valid_files):
+        with reader.archive.open(part_name) as source:
+            check_sheet_size(source)
+    if part := reader.package.find(SHARED_STRINGS):
+        with reader.archive.open(part.PartName[1:]) as source:
+            reader.shared_strings = read_shared_strings(source)
+    apply_stylesheet(reader.archive, reader.wb)
+    reader.read_worksheets()
+    return reader, part_names
 
 
 def read_workbook(
     content: bytes, sheet_name: str | None, is_header: Callable[[list[str]], bool]
 ) -> Grid:
-    check_part_sizes(content)
-    reader = ExcelReader(
-        io.BytesIO(content), read_only=True, data_only=True, keep_links=False, rich_text=True
-    )
-    reader.read()
-    part_names = {sheet.name: relation.target for sheet, relation in reader.parser.find_sheets()}
+    reader, part_names = open_workbook(content)
     sheets = {
         sheet.title: sheet for sheet in reader.wb.worksheets if sheet.sheet_state == "visible"
     }
@@ -148,8 +186,7 @@ def read_workbook(
 
     chosen_grid = None
     for name in [sheet_name] if sheet_name is not None else sheets:
-        with reader.archive.open(part_names[name]) as source:
-            grid = read_sheet(sheets[name], SheetScan(source))
+        grid = read_sheet(sheets[name], reader.archive, part_names[name])
         grid.sheets = list(sheets)
         if any(is_header(row.cells) for row in grid.rows[:MAX_LEADING_ROWS]):
             return grid

@@ -1,24 +1,23 @@
 """A streaming pass over a worksheet's XML.
 
 It enforces the limits before openpyxl allocates anything, and collects what openpyxl's
-read-only mode drops: merged ranges, formulas and superscripts in inline strings.
+read-only mode drops: merged ranges, formulas, hidden rows and the format of inline strings.
 """
 
+import re
 from typing import IO
-from xml.parsers import expat
 
 from openpyxl.utils import coordinate_to_tuple
 
 from petalfall.limits import MEBIBYTE
 from petalfall.spreadsheets.reading.grid import (
     MAX_CELLS,
-    MAX_COLUMNS,
     MAX_DATA_ROWS,
     check_expansion,
     check_limit,
     check_row_count,
 )
-from petalfall.spreadsheets.text import SUPERSCRIPTS
+from petalfall.spreadsheets.reading.xlsx_text import RunFormatter, parse_xml
 
 # Excel's own bounds. Formatted empty cells count toward them.
 MAX_SHEET_ROWS = 1_048_576
@@ -27,17 +26,32 @@ MAX_ELEMENTS = 2 * MAX_CELLS
 # The text of one row, which openpyxl holds whole.
 MAX_ROW_TEXT_LENGTH = MEBIBYTE
 MAX_ROW_ELEMENTS = 8 * MAX_SHEET_COLUMNS
+# openpyxl keeps an object for each formatted row, even an empty one.
+MAX_FORMATTED_ROWS = 2 * MAX_DATA_ROWS
+# Shared strings and merged cells can repeat one long text in any number of cells.
+MAX_TEXT_TOTAL = 32 * MEBIBYTE
 
-SUPERSCRIPT_TABLE = str.maketrans("0123456789abcdefghijklmnoprstuvwxyz", SUPERSCRIPTS)
+CHUNK_BYTES = MEBIBYTE
+ROW_START = re.compile(rb"<(?:\w+:)?row\b")
+ROW_END = re.compile(rb"</(?:\w+:)?row>")
+VALUE_END = re.compile(rb"[/:](?:v|is)>")
 
 
-def format_superscript(text: str) -> str:
-    """Keep a footnote mark distinct: "14" with a raised "2" must not become "142"."""
-    return text.lower().translate(SUPERSCRIPT_TABLE)
+def check_sheet_size(source: IO[bytes]) -> None:
+    """Refuse an oversized sheet by counting bytes, which is far faster than parsing them.
 
-
-def refuse_entity(*_: object) -> None:
-    raise ValueError("A worksheet must not declare XML entities")
+    The row and cell counts are lower bounds. `SheetScan` and the reader count exactly.
+    """
+    element_count = cell_count = row_count = filled_row_count = 0
+    while chunk := source.read(CHUNK_BYTES):
+        element_count += chunk.count(b"<") - chunk.count(b"</")
+        cell_count += chunk.count(b"<c ") + chunk.count(b"<c>") + chunk.count(b"<c/")
+        row_count += len(ROW_START.findall(chunk))
+        filled_row_count += sum(map(bool, map(VALUE_END.search, ROW_END.split(chunk)[:-1])))
+        check_row_count(filled_row_count)
+        check_limit(row_count, MAX_FORMATTED_ROWS, "cells")
+        check_limit(cell_count, MAX_CELLS, "cells")
+        check_limit(element_count, MAX_ELEMENTS, "cells")
 
 
 class SheetScan:
@@ -46,18 +60,15 @@ class SheetScan:
     def __init__(self, source: IO[bytes]) -> None:
         self.merged_ranges: list[str] = []
         self.formula_cells: set[tuple[int, int]] = set()
-        self.rich_texts: dict[tuple[int, int], str] = {}
-        self._element_count = self._row_element_count = self._row_text_length = 0
+        self.text_runs: dict[tuple[int, int], list[str]] = {}
+        self.hidden_rows: set[int] = set()
+        self._row_element_count = self._row_text_length = self._text_length = 0
         self._filled_row_count = self._last_filled_row = 0
         self._row_number = self._column_number = 0
         self._cell: dict[str, str] = {}
-        self._is_in_run = self._is_run_text = self._is_superscript = False
-
-        parser = expat.ParserCreate()
-        parser.StartElementHandler = self._start_element
-        parser.CharacterDataHandler = self._add_text
-        parser.EntityDeclHandler = refuse_entity
-        parser.ParseFile(source)
+        self._is_row_hidden = False
+        self._formatter = RunFormatter()
+        parse_xml(source, self._start_element, self._add_text, self._formatter.end_element)
 
     def _get_position(self) -> tuple[int, int]:
         if reference := self._cell.get("r"):
@@ -67,45 +78,40 @@ class SheetScan:
     def _start_row(self, attributes: dict[str, str]) -> None:
         self._row_number = int(attributes.get("r", self._row_number + 1))
         self._column_number = self._row_element_count = self._row_text_length = 0
+        self._is_row_hidden = attributes.get("hidden") in ("1", "true")
         if self._row_number > MAX_SHEET_ROWS:
             raise ValueError(f"Row number {self._row_number} exceeds {MAX_SHEET_ROWS}")
 
     def _count_value(self) -> None:
-        check_limit(self._get_position()[1] + 1, MAX_COLUMNS, "columns")
         if self._last_filled_row != self._row_number:
             self._last_filled_row = self._row_number
             self._filled_row_count += 1
+            if self._is_row_hidden:
+                self.hidden_rows.add(self._row_number)
             check_row_count(self._filled_row_count)
 
-    def _start_element(self, qualified_name: str, attributes: dict[str, str]) -> None:
-        name = qualified_name.rpartition(":")[2]
-        self._element_count += 1
+    def _start_element(self, name: str, attributes: dict[str, str]) -> None:
         self._row_element_count += 1
-        if self._element_count > MAX_ELEMENTS or self._row_element_count > MAX_ROW_ELEMENTS:
-            check_limit(MAX_CELLS + 1, MAX_CELLS, "cells")
-        self._is_run_text = self._is_in_run and name == "t"
+        check_limit(self._row_element_count, MAX_ROW_ELEMENTS, "cells")
+        self._formatter.start_element(name, attributes)
         if name == "c":
             self._cell = attributes
             self._column_number += 1
-            self._is_in_run = False
         elif name in ("v", "is"):
             self._count_value()
         elif name == "row":
             self._start_row(attributes)
         elif name == "f" and self._cell.get("t") != "str":
             self.formula_cells.add(self._get_position())
-        elif name == "r":
-            self._is_in_run, self._is_superscript = True, False
-        elif name == "vertAlign":
-            self._is_superscript = attributes.get("val") == "superscript"
         elif name == "mergeCell":
             self.merged_ranges.append(attributes["ref"])
             check_limit(len(self.merged_ranges), 2 * MAX_DATA_ROWS, "cells")
 
     def _add_text(self, text: str) -> None:
         self._row_text_length += len(text)
+        self._text_length += len(text)
         check_expansion(self._row_text_length, MAX_ROW_TEXT_LENGTH)
-        if self._is_run_text:
-            position = self._get_position()
-            run_text = format_superscript(text) if self._is_superscript else text
-            self.rich_texts[position] = self.rich_texts.get(position, "") + run_text
+        check_expansion(self._text_length, MAX_TEXT_TOTAL)
+        if self._formatter.is_in_run and self._formatter.is_in_text:
+            runs = self.text_runs.setdefault(self._get_position(), [])
+            runs.append(self._formatter.format_text(text))

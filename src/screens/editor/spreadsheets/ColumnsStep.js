@@ -18,6 +18,7 @@ const WARNING_CODES = [
   'no_interval_column',
   'combined_columns',
   'lowest_rating',
+  'hidden_rows',
 ];
 
 const ColumnsStep = ({ session }) => {

@@ -25,6 +25,12 @@ const describeChoice = (
       title: field === 'efficacy' ? formatRatingStep(Number(label)) : label,
     };
   }
+  if (type === 'oldNote') {
+    return {
+      title: t(`${prefix}.${id}`),
+      subtitle: id === 'keep' ? label : null,
+    };
+  }
   if (id === NEW_CHOICE_ID) {
     return {
       title: t(`${prefix}.add`),
@@ -52,6 +58,21 @@ const describeChoice = (
   };
 };
 
+const formatQuestion = (t, { type, field, value }) => {
+  const key = `spreadsheets.questions.${type}.question`;
+  if (type !== 'oldNote') {
+    return t(key, { rate: value });
+  }
+  const interval =
+    field === 'phi'
+      ? getPhi({ phiDays: Number(value) })
+      : getRei({ reiHours: Number(value) });
+  return t(key, {
+    field: formatField(field),
+    interval: formatInterval(interval),
+  });
+};
+
 const formatRows = rows =>
   [
     ...rows.slice(0, MAX_LISTED_ROWS),
@@ -61,7 +82,7 @@ const formatRows = rows =>
 const QuestionCard = ({ question, answer, onAnswer }) => {
   const { t } = useTranslation('editor');
   const styles = useStyles();
-  const { id, type, field, name, context, value, rows, choices } = question;
+  const { id, field, name, context, rows, choices } = question;
   const location = t('spreadsheets.questions.rows', {
     count: rows.length,
     rows: formatRows(rows),
@@ -75,9 +96,7 @@ const QuestionCard = ({ question, answer, onAnswer }) => {
         <AppText variant="detail" color="textSecondary">
           {`${formatField(field)} · ${location}`}
         </AppText>
-        <AppText variant="value">
-          {t(`spreadsheets.questions.${type}.question`, { rate: value })}
-        </AppText>
+        <AppText variant="value">{formatQuestion(t, question)}</AppText>
       </View>
       <View role="radiogroup" aria-label={name} style={styles.choices}>
         {choices.map(choice => {

@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
-import Field from '../../../components/Field';
 import SectionCard from '../../../components/SectionCard';
-import SegmentedControl from '../../../components/SegmentedControl';
 import { formatRating } from '../../../i18n/format';
 import MappingRow from './MappingRow';
+import RatingScaleField from './RatingScaleField';
 
 const RATINGS = [4, 3, 2, 1, 0, null];
-const SCALE_OPTIONS = [4, 5].map(value => ({ value, label: `0–${value}` }));
 
 export const formatRatingStep = rating =>
   rating === null ? formatRating(null) : `${rating} · ${formatRating(rating)}`;
@@ -24,15 +22,8 @@ const RatingsCard = ({ session }) => {
       <AppText variant="value" color="textSecondary">
         {t('spreadsheets.ratings.introduction')}
       </AppText>
-      {layout.ratingScale !== null && (
-        <Field label={t('spreadsheets.ratings.scale')}>
-          <SegmentedControl
-            label={t('spreadsheets.ratings.scale')}
-            options={SCALE_OPTIONS}
-            value={layout.ratingScale}
-            onChange={ratingScale => changeLayout({ ratingScale })}
-          />
-        </Field>
+      {layout.ratingScale !== null && !layout.isRatingScaleAmbiguous && (
+        <RatingScaleField session={session} />
       )}
       {layout.ratings.map(({ text, rating, isRecognized, count }) => (
         <MappingRow

@@ -9,6 +9,7 @@ import { PEST_KINDS } from '../../../constants/kinds';
 import { getNeededChoices } from '../../../domain/spreadsheets/importChoices';
 import { selectDraftCatalog } from '../../../store/draft';
 import NameField from './NameField';
+import RatingScaleField from './RatingScaleField';
 
 const HEADING_FIELDS = [null, 'crop', 'pest'];
 
@@ -75,6 +76,9 @@ const SubjectCard = ({ session }) => {
             onChange={kind => setOptions({ kind })}
           />
         </Field>
+      )}
+      {choices.includes('ratingScale') && (
+        <RatingScaleField session={session} />
       )}
       {switchNames.map(name => (
         <SwitchRow
