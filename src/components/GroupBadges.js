@@ -4,25 +4,37 @@ import { UNKNOWN_GROUP_COLOR, getReadableTextColor } from '../theme';
 import AppText from './AppText';
 import WrapRow from './WrapRow';
 
-const UNKNOWN_GROUPS = [{ code: '?' }];
+const UNKNOWN_GROUP = { code: '?' };
 
-/** The code of each of `groups` on its color, or a gray "?" if there are none. */
-const GroupBadges = ({ groups }) => (
-  <WrapRow accessible role="img" aria-label={formatGroups(groups)} gap={4}>
-    {(groups.length > 0 ? groups : UNKNOWN_GROUPS).map((group, index) => {
-      const backgroundColor = group.colorHex ?? UNKNOWN_GROUP_COLOR;
-      return (
-        <View key={index} style={[styles.badge, { backgroundColor }]}>
-          <AppText
-            variant="badge"
-            isCentered
-            style={{ color: getReadableTextColor(backgroundColor) }}
-          >
-            {group.code}
-          </AppText>
-        </View>
-      );
-    })}
+const GroupBadge = ({ group }) => {
+  const backgroundColor = group.colorHex ?? UNKNOWN_GROUP_COLOR;
+  return (
+    <View style={[styles.badge, { backgroundColor }]}>
+      <AppText
+        variant="badge"
+        isCentered
+        style={{ color: getReadableTextColor(backgroundColor) }}
+      >
+        {group.code}
+      </AppText>
+    </View>
+  );
+};
+
+/** Each code on its color, with a gray "?" for no `groups` or if `hasUnknownGroup`. */
+const GroupBadges = ({ groups, hasUnknownGroup }) => (
+  <WrapRow
+    accessible
+    role="img"
+    aria-label={formatGroups(groups, hasUnknownGroup)}
+    gap={4}
+  >
+    {groups.map((group, index) => (
+      <GroupBadge key={index} group={group} />
+    ))}
+    {(hasUnknownGroup || groups.length === 0) && (
+      <GroupBadge group={UNKNOWN_GROUP} />
+    )}
   </WrapRow>
 );
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { formatIntervalAmount } from '../i18n/format';
+import { formatIntervalAmount, roundIntervalAmount } from '../i18n/format';
 import AppText from './AppText';
 
 /**
@@ -13,7 +13,9 @@ const IntervalText = ({ interval, hasUnit = true, variant = 'label' }) => {
     <>
       {amount !== null && (
         <AppText variant={variant}>
-          {hasUnit ? formatIntervalAmount(interval) : amount}
+          {hasUnit
+            ? formatIntervalAmount(interval)
+            : roundIntervalAmount(amount)}
         </AppText>
       )}
       {(note || amount === null) && (

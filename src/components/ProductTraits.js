@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { hasUnknownGroup } from '../domain/spray/rotation';
 import { getIngredientNames } from '../domain/tables';
 import { useCatalog } from '../hooks/useCatalog';
 import AppText from './AppText';
@@ -13,7 +14,12 @@ const ProductTraits = ({ product, kind }) => {
   const catalog = useCatalog();
   return (
     <WrapRow gap={6}>
-      <GroupBadges groups={catalog.getProductGroups(product.id, kind)} />
+      <GroupBadges
+        groups={catalog.getProductGroups(product.id, kind)}
+        hasUnknownGroup={hasUnknownGroup(
+          catalog.getProductIngredients(product.id),
+        )}
+      />
       <AppText variant="detail" color="textSecondary" style={styles.names}>
         {getIngredientNames(catalog, product.id)}
       </AppText>

@@ -68,11 +68,11 @@ const SHEETS = {
 
 const RecordedSprays = ({ previousSpray: { block, sprays } }) => {
   const { t } = useTranslation('reader');
-  const lines = sprays.map(({ date, groups }) =>
+  const lines = sprays.map(({ date, groups, hasUnknownGroup }) =>
     t('finder.block.lastSpray', {
       block: block.name,
       date: formatShortDate(date),
-      groups: formatGroups(groups),
+      groups: formatGroups(groups, hasUnknownGroup),
     }),
   );
   return (
@@ -117,7 +117,7 @@ const FilterChips = ({ finder }) => {
           t('finder.groups.chip'),
           groups.length > 0 &&
             t('finder.groups.chipValue', {
-              codes: groups.map(group => group.code).join(', '),
+              codes: [...new Set(groups.map(group => group.code))].join(', '),
             }),
         )}
         {renderSheetChip(

@@ -64,7 +64,7 @@ const Excerpt = ({ pestId, terms }) => {
 const describeEntry = (t, catalog, { type, pest, product, group, members }) => {
   switch (type) {
     case 'pest':
-      return [t(`common:kind.${pest.kind}`), pest.scientificName];
+      return [t(`common:kind.${pest.kind}`), pest.scientificName?.trim()];
     case 'product':
       return [t('search.product'), getIngredientNames(catalog, product.id)];
     case 'group':

@@ -7,7 +7,9 @@ const RecordedGroups = ({ product }) => {
   const groups = product.groups.flatMap(({ scheme, code }) =>
     catalog.getIngredientGroups({ groupScheme: scheme, groupCode: code }),
   );
-  return <GroupBadges groups={groups} />;
+  return (
+    <GroupBadges groups={groups} hasUnknownGroup={product.hasUnknownGroup} />
+  );
 };
 
 export default RecordedGroups;

@@ -11,6 +11,7 @@ import {
   formatInterval,
   formatLabelText,
   formatRating,
+  roundEiq,
 } from '../../../i18n/format';
 import GroupBackground from './GroupBackground';
 import NameCell from './NameCell';
@@ -63,10 +64,8 @@ export const createIngredientColumns = t =>
       renderCell: row => <RatingText rating={row.rating} />,
     },
     {
-      ...createTextColumn(
-        'eiq',
-        58,
-        row => row.fieldEIQ ?? t('tables.noValue'),
+      ...createTextColumn('eiq', 58, row =>
+        row.fieldEIQ === null ? t('tables.noValue') : roundEiq(row.fieldEIQ),
       ),
       term: 'eiq',
     },
