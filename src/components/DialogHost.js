@@ -2,47 +2,56 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { DialogContext } from '../hooks/useDialog';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { GAP, GUTTER, RADII } from '../theme';
 import AppText from './AppText';
 import Button from './Button';
 import IconTile from './IconTile';
 import Overlay from './Overlay';
 
-const Dialog = ({ tone, icon, title, message, items, actions, onAnswer }) => (
-  <Overlay
-    label={title}
-    onClose={() => onAnswer(undefined)}
-    containerStyle={styles.container}
-    panelStyle={styles.panel}
-  >
-    <ScrollView contentContainerStyle={styles.content}>
-      <View style={styles.icon}>
-        <IconTile icon={icon} tone={tone} size={60} isRound />
+const Dialog = ({ tone, icon, title, message, items, actions, onAnswer }) => {
+  const isShort = useIsShortWindow();
+  return (
+    <Overlay
+      label={title}
+      onClose={() => onAnswer(undefined)}
+      containerStyle={styles.container}
+      panelStyle={[styles.panel, isShort && styles.widePanel]}
+    >
+      <ScrollView contentContainerStyle={styles.content}>
+        {!isShort && (
+          <View style={styles.icon}>
+            <IconTile icon={icon} tone={tone} size={60} isRound />
+          </View>
+        )}
+        <AppText role="heading" variant="title" isCentered>
+          {title}
+        </AppText>
+        {message && (
+          <AppText color="textSecondary" isCentered>
+            {message}
+          </AppText>
+        )}
+        {items?.map((item, index) => (
+          <AppText key={index} variant="label">
+            • {item}
+          </AppText>
+        ))}
+      </ScrollView>
+      <View style={[styles.actions, isShort && styles.actionRow]}>
+        {actions.map(({ label, value, variant }) => (
+          <Button
+            key={label}
+            label={label}
+            variant={variant}
+            onPress={() => onAnswer(value)}
+            style={isShort && styles.rowAction}
+          />
+        ))}
       </View>
-      <AppText role="heading" variant="title" isCentered>
-        {title}
-      </AppText>
-      {message && (
-        <AppText color="textSecondary" isCentered>
-          {message}
-        </AppText>
-      )}
-      {items?.map((item, index) => (
-        <AppText key={index} variant="label">
-          • {item}
-        </AppText>
-      ))}
-    </ScrollView>
-    {actions.map(({ label, value, variant }) => (
-      <Button
-        key={label}
-        label={label}
-        variant={variant}
-        onPress={() => onAnswer(value)}
-      />
-    ))}
-  </Overlay>
-);
+    </Overlay>
+  );
+};
 
 /** Shows the dialogs that `useDialog` requests, one at a time. */
 const DialogHost = ({ children }) => {
@@ -94,6 +103,10 @@ const styles = StyleSheet.create({
     paddingVertical: 2 * GUTTER,
   },
   panel: { maxWidth: 400, gap: 10, padding: GUTTER, borderRadius: RADII.sheet },
+  widePanel: { maxWidth: 600 },
+  actions: { gap: 10 },
+  actionRow: { flexDirection: 'row' },
+  rowAction: { flex: 1 },
   content: { gap: 8, paddingBottom: GAP },
   icon: { alignSelf: 'center', marginBottom: 4 },
 });
