@@ -83,6 +83,9 @@ export const formatDetail = (detail, isForReader) => {
   if (type === 'count') {
     return { label: t(`counts.${field}`, { count: detail.count }) };
   }
+  if (type === 'namesake') {
+    return { label: t(`namesakes.${field}`) };
+  }
   if (type === 'links') {
     return { label: t(`links.${field}`, { names: formatNames(detail.names) }) };
   }

@@ -1,5 +1,6 @@
 import { foldText } from '../sorting';
 import { getFieldDetails } from './fieldDetails';
+import { findNamesake, hasSecondSchedule } from './namesakes';
 import { getChangedFields } from './rowChanges';
 
 const DIRECTION_FIELDS = ['phiDays', 'reiHours', 'rateText'];
@@ -48,39 +49,45 @@ const getImageDetails = changes => {
     ...createCount('imagesAdded', images.filter(isAddition)),
     ...createCount('imagesRemoved', images.filter(isRemoval)),
     ...createCount('imagesEdited', images.filter(isUpdate)),
+    ...images
+      .filter(isUpdate)
+      .flatMap(({ before, after }) =>
+        getFieldDetails(before, after).filter(
+          ({ field }) => field !== 'position',
+        ),
+      ),
   ];
 };
 
-/**
- * Returns the product of the same name that `product` replaces for a pest.
- * Replacing a row, or splitting it by crop, must not hide a shortened interval.
- */
-const findReplacedProduct = (product, { before, after }) =>
-  after.getProductPests(product.id).flatMap(pest =>
+/** Returns the other products of its name that `product` replaces for a pest. */
+const findReplacedProducts = (product, { before, after }) => {
+  const name = foldText(product.name);
+  return after.getProductPests(product.id).flatMap(pest =>
     before
-      .getPestProducts(pest.id)
-      .filter(other => foldText(other.name) === foldText(product.name))
+      .findRows('productTargets', 'pestId', pest.id)
+      .map(target => before.getProduct(target.productId))
+      .filter(other => foldText(other.name) === name)
       .filter(other => !after.getProductPests(other.id).includes(pest)),
-  )[0] ?? null;
+  );
+};
 
-const getNewProductDetails = (product, comparison) => {
-  const replaced = findReplacedProduct(product, comparison);
-  const changedDetails = replaced
-    ? getFieldDetails(
-        replaced,
-        product,
-        comparison.getCropName,
-        getChangedFields(replaced, product).filter(field => field !== 'cropId'),
-      )
-    : [];
-  return [
-    ...changedDetails,
-    ...getFieldDetails(
-      null,
+/** Moving a pest to another row of one name must not hide a shortened interval. */
+const getReplacementDetails = (product, comparison) =>
+  [...new Set(findReplacedProducts(product, comparison))].flatMap(replaced =>
+    getFieldDetails(
+      replaced,
       product,
       comparison.getCropName,
-      DIRECTION_FIELDS,
-    ).filter(
+      getChangedFields(replaced, product).filter(field => field !== 'cropId'),
+    ),
+  );
+
+const getNewProductDetails = (product, comparison) => {
+  const changedDetails = getReplacementDetails(product, comparison);
+  const fields = [...DIRECTION_FIELDS, ...(product.organic ? ['organic'] : [])];
+  return [
+    ...changedDetails,
+    ...getFieldDetails(null, product, comparison.getCropName, fields).filter(
       ({ field }) => !changedDetails.some(detail => detail.field === field),
     ),
   ];
@@ -121,26 +128,52 @@ const getRemovalDetails = ({ table }, changes, comparison) => {
   }
 };
 
+const getNamesakeDetails = ({ table, before, after }, comparison) =>
+  before?.name !== after.name && findNamesake(comparison.after, table, after)
+    ? [{ type: 'namesake', field: table }]
+    : [];
+
+/** Where a crop has two rows of one name, their pests tell which one changed. */
+const getScheduleDetails = (product, { after }) => {
+  const names = after.getProductPests(product.id).map(pest => pest.name);
+  return names.length > 0 && hasSecondSchedule(after, product)
+    ? [{ type: 'links', field: 'targets', names }]
+    : [];
+};
+
+const getUpdateDetails = ({ table, key }, changes, comparison) => {
+  const details = changes
+    .filter(change => [table, 'pestContents'].includes(change.table))
+    .flatMap(({ before, after }) =>
+      getFieldDetails(before ?? {}, after ?? {}, comparison.getCropName),
+    );
+  if (table !== 'tradeProducts') {
+    return details;
+  }
+  const product = comparison.findLatestRow(table, key);
+  const hasNewTargets = filterByTable(changes, 'productTargets').some(
+    isAddition,
+  );
+  return [
+    ...details,
+    ...(details.length > 0 ? getScheduleDetails(product, comparison) : []),
+    ...(hasNewTargets ? getReplacementDetails(product, comparison) : []),
+  ];
+};
+
 /**
- * Returns the details of one subject's row `changes`. `mainChange` is the one
+ * Returns the details of the row `changes` of `subject`. `mainChange` is the one
  * to the subject's own row, if there is one.
  */
-export const getChangeDetails = (mainChange, changes, comparison) => {
+export const getChangeDetails = (subject, mainChange, changes, comparison) => {
   if (mainChange && isRemoval(mainChange)) {
     return getRemovalDetails(mainChange, changes, comparison);
   }
-  const fieldDetails =
-    mainChange && isAddition(mainChange)
-      ? getNewRowDetails(mainChange, comparison)
-      : changes
-          .filter(
-            change => change === mainChange || change.table === 'pestContents',
-          )
-          .flatMap(({ before, after }) =>
-            getFieldDetails(before ?? {}, after ?? {}, comparison.getCropName),
-          );
   return [
-    ...fieldDetails,
+    ...(mainChange ? getNamesakeDetails(mainChange, comparison) : []),
+    ...(mainChange && isAddition(mainChange)
+      ? getNewRowDetails(mainChange, comparison)
+      : getUpdateDetails(subject, changes, comparison)),
     ...getImageDetails(changes),
     ...getLinkDetails(changes, comparison),
   ];

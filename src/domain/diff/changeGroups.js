@@ -1,9 +1,8 @@
-import { groupBy } from '../../utils/collections';
 import { getTextSortKey, sortBy } from '../sorting';
+import { batchChanges } from './changeBatches';
 import { getChangeDetails } from './changeDetails';
-import { createComparison } from './comparison';
 import { needsLabelCheck } from './safety';
-import { getRowNames, getRowTitle, getSubject } from './subjects';
+import { getRowNames, getRowTitle } from './subjects';
 
 /**
  * The row changes that an editor would describe in one sentence.
@@ -38,15 +37,15 @@ const getAction = mainChange => {
   return mainChange && !mainChange.after ? 'removed' : 'changed';
 };
 
-const createGroup = (id, subject, rowChanges, comparison) => {
+const createGroup = ({ id, subject, comparison, shownChanges, rowChanges }) => {
   const { table, key } = subject;
   const row = table && comparison.findLatestRow(table, key);
-  const mainChange = rowChanges.find(
+  const mainChange = shownChanges.find(
     change => change.table === table && change.key === key,
   );
   const details = isOrderChange({ subject })
     ? []
-    : getChangeDetails(mainChange, rowChanges, comparison);
+    : getChangeDetails(subject, mainChange, shownChanges, comparison);
   return {
     id,
     subject,
@@ -69,33 +68,20 @@ const getGroupRank = group => {
 };
 
 /**
- * Groups the row changes between two bundles by subject. Each row change is in
- * one group, and those that need a label check come first.
+ * Describes each result of `batchChanges`. Those that need a label check come first.
  *
  * @returns {ChangeGroup[]}
  */
-export const groupChanges = (rowChanges, beforeBundle, afterBundle) => {
-  const comparison = createComparison(beforeBundle, afterBundle);
-  const entriesById = groupBy(
-    rowChanges.map(change => ({
-      change,
-      subject: getSubject(change, comparison),
-    })),
-    ({ subject }) => `${subject.type}/${subject.key}`,
-  );
-  const groups = [...entriesById].map(([id, entries]) =>
-    createGroup(
-      id,
-      entries[0].subject,
-      entries.map(entry => entry.change),
-      comparison,
+export const describeBatches = batches =>
+  sortBy(
+    sortBy(batches.map(createGroup), group =>
+      getTextSortKey(group.title.join(' ')),
     ),
-  );
-  return sortBy(
-    sortBy(groups, group => getTextSortKey(group.title.join(' '))),
     getGroupRank,
   );
-};
+
+export const groupChanges = (rowChanges, beforeBundle, afterBundle) =>
+  describeBatches(batchChanges(rowChanges, beforeBundle, afterBundle));
 
 /** Returns `{ added, changed, removed }`, the number of groups of each action. */
 export const countByAction = groups => {

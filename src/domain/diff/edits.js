@@ -1,5 +1,4 @@
 import { groupBy, indexBy } from '../../utils/collections';
-import { memoize, memoizeWeakly } from '../../utils/memoize';
 import { getRowKey } from '../bundleTables';
 
 /**
@@ -7,13 +6,19 @@ import { getRowKey } from '../bundleTables';
  * @typedef {RowAddress & { row: ?object }} RowEdit A null `row` removes.
  */
 
-const getIndexesByTable = memoizeWeakly(rows =>
-  memoize(table => indexBy(rows, row => getRowKey(table, row))),
-);
+const indexesByRows = new WeakMap();
 
 /** Returns a Map from key to row, cached for as long as the table's array lives. */
-export const getRowIndex = (bundle, table) =>
-  getIndexesByTable(bundle[table])(table);
+export const getRowIndex = (bundle, table) => {
+  const rows = bundle[table];
+  if (!indexesByRows.has(rows)) {
+    indexesByRows.set(
+      rows,
+      indexBy(rows, row => getRowKey(table, row)),
+    );
+  }
+  return indexesByRows.get(rows);
+};
 
 export const findRow = (bundle, table, key) =>
   getRowIndex(bundle, table).get(key) ?? null;
@@ -34,6 +39,7 @@ export const applyEdits = (bundle, edits) => {
       }
     }
     editedBundle[table] = [...rowsByKey.values()];
+    indexesByRows.set(editedBundle[table], rowsByKey);
   }
   return editedBundle;
 };

@@ -1,37 +1,29 @@
-const CONTEXT_WORD_COUNT = 3;
-const MAX_WORD_COUNT = 40;
+const splitSentences = text =>
+  (text ?? '')
+    .split(/(?<=[.!?])\s+|\n/)
+    .map(sentence => sentence.trim())
+    .filter(Boolean);
 
-const splitWords = text => (text ? text.trim().split(/\s+/) : []);
+const joinExcerpt = (sentences, isShown) =>
+  sentences
+    .map(sentence => (isShown(sentence) ? sentence : '…'))
+    .filter((part, index, parts) => part !== '…' || parts[index - 1] !== '…')
+    .join(' ') || null;
 
-const countCommonWords = (first, second) => {
-  const index = first.findIndex(
-    (word, wordIndex) => word !== second[wordIndex],
-  );
-  return index === -1 ? first.length : index;
-};
-
-const joinExcerpt = (words, start, trailingCount) => {
-  const end = Math.min(words.length - trailingCount, start + MAX_WORD_COUNT);
-  const text = words.slice(start, end).join(' ');
-  return text
-    ? `${start > 0 ? '…' : ''}${text}${end < words.length ? '…' : ''}`
-    : null;
-};
-
-/** Returns `{ before, after }`, the parts of two long texts where they differ. */
+/**
+ * Returns `{ before, after }`: each text with "…" for the sentences that the
+ * other has too. Texts that differ only in their order are returned whole.
+ */
 export const getExcerpts = (beforeText, afterText) => {
-  const before = splitWords(beforeText);
-  const after = splitWords(afterText);
-  const leadingCount = countCommonWords(before, after);
-  const trailingCount = countCommonWords(
-    before.slice(leadingCount).reverse(),
-    after.slice(leadingCount).reverse(),
-  );
-  const bounds = [leadingCount, trailingCount].map(count =>
-    Math.max(0, count - CONTEXT_WORD_COUNT),
-  );
+  const before = splitSentences(beforeText);
+  const after = splitSentences(afterText);
+  const isChanged = sentence =>
+    before.includes(sentence) !== after.includes(sentence);
+  const isShown = [...before, ...after].some(isChanged)
+    ? isChanged
+    : () => true;
   return {
-    before: joinExcerpt(before, ...bounds),
-    after: joinExcerpt(after, ...bounds),
+    before: joinExcerpt(before, isShown),
+    after: joinExcerpt(after, isShown),
   };
 };

@@ -1,13 +1,14 @@
 import { groupBy, uniqueBy } from '../../utils/collections';
+import { applySplits } from '../editing/productSplits';
 import { sortBy } from '../sorting';
 import { groupChanges, isOrderChange } from './changeGroups';
 import { createComparison } from './comparison';
 import { applyEdits, getRowId } from './edits';
 import { diffBundles } from './rowChanges';
-import { mayLengthenWait } from './safety';
+import { mayLengthenWait, needsLabelCheck } from './safety';
 
-// Fields that growers never see.
-const EDITOR_ONLY_FIELDS = ['sortOrder', 'taxonKey'];
+// Details that are no news to growers.
+const EDITOR_ONLY_FIELDS = ['sortOrder', 'taxonKey', 'caption', 'credit'];
 
 /**
  * Adds an update to `seenRows`, the edits that turn the current bundle back into
@@ -34,7 +35,7 @@ const getReaderRank = group => {
   const ranks = [
     group.details.some(mayLengthenWait),
     isProductWithdrawn(group),
-    group.needsLabelCheck,
+    group.details.some(needsLabelCheck),
     true,
   ];
   return ranks.indexOf(true);
@@ -45,7 +46,8 @@ const toReaderChange = group => ({
   // The section names the crop.
   title: group.title.slice(0, group.title.length - group.cropIds.length),
   details: group.details.filter(
-    ({ field }) => !EDITOR_ONLY_FIELDS.includes(field),
+    ({ type, field }) =>
+      type !== 'namesake' && !EDITOR_ONLY_FIELDS.includes(field),
   ),
   isUrgent: group.details.some(mayLengthenWait) || isProductWithdrawn(group),
 });
@@ -64,7 +66,7 @@ const getCropIds = ({ subject, cropIds }) => {
  * and so do the crops that have them.
  */
 export const summarizeForReader = (seenRows, bundle) => {
-  const seenBundle = applyEdits(bundle, seenRows);
+  const seenBundle = applySplits(applyEdits(bundle, seenRows), bundle).bundle;
   const { getCropName } = createComparison(seenBundle, bundle);
   const changes = sortBy(
     groupChanges(diffBundles(seenBundle, bundle), seenBundle, bundle)

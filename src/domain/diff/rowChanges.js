@@ -1,5 +1,5 @@
 import isDeepEqual from 'fast-deep-equal';
-import { uniqueBy } from '../../utils/collections';
+import { indexBy, uniqueBy } from '../../utils/collections';
 import { TABLE_NAMES } from '../bundleTables';
 import { applyEdits, findRow, getRowId, getRowIndex } from './edits';
 
@@ -27,6 +27,14 @@ export const areRowsEqual = (first, second) =>
     second !== null &&
     getChangedFields(first, second).length === 0);
 
+/** The fields that hold a row's index in a list. */
+export const ORDER_FIELDS = ['sortOrder', 'position'];
+
+export const isOrderOnly = ({ before, after }) =>
+  before !== null &&
+  after !== null &&
+  getChangedFields(before, after).every(field => ORDER_FIELDS.includes(field));
+
 export const isEffective = ({ before, after }) => !areRowsEqual(before, after);
 
 export const toEdit = ({ table, key, after }) => ({ table, key, row: after });
@@ -44,6 +52,23 @@ export const getEditChanges = (bundle, edits) =>
       after: row ?? null,
     }))
     .filter(isEffective);
+
+/** Returns `changes` to `bundle` followed by `edits`. Other rows keep their change object. */
+export const addEdits = (bundle, changes, edits) => {
+  if (edits.length === 0) {
+    return changes;
+  }
+  const changesById = indexBy(changes, getRowId);
+  for (const edit of edits) {
+    const [change] = getEditChanges(bundle, [edit]);
+    if (change) {
+      changesById.set(getRowId(edit), change);
+    } else {
+      changesById.delete(getRowId(edit));
+    }
+  }
+  return [...changesById.values()];
+};
 
 const diffTable = (beforeBundle, afterBundle, table) => {
   const keys = new Set([

@@ -21,10 +21,11 @@ export const getIntervalTrend = (before, after) => {
 const RELAXING_TRENDS = ['shortened', 'blanked', 'noteRemoved', 'noteChanged'];
 
 /** Returns whether a slip in this detail could harm growers or their workers. */
-export const needsLabelCheck = detail =>
-  detail.type === 'interval'
-    ? RELAXING_TRENDS.includes(detail.trend)
-    : detail.type === 'field' && detail.field === 'rateText' && !detail.isNew;
+export const needsLabelCheck = ({ type, field, trend, isNew }) =>
+  // A label with two schedules is rightly two products of one name.
+  (type === 'namesake' && field !== 'tradeProducts') ||
+  RELAXING_TRENDS.includes(trend) ||
+  (field === 'rateText' && !isNew);
 
 /** Returns whether a grower who knew the old interval could now wait too little. */
 export const mayLengthenWait = ({ type, isNew, before, after }) =>

@@ -1,4 +1,4 @@
-import { getChangedFields } from './rowChanges';
+import { isOrderOnly } from './rowChanges';
 
 /**
  * What an editor would say that a row change is about. `table` and `key` are
@@ -32,11 +32,6 @@ const getCropMemberSubject = (table, key, { findLatestRow, isRemoved }) => {
     ? createSubject('crops', cropId)
     : createSubject(table, key);
 };
-
-const isOrderOnly = ({ before, after }) =>
-  before !== null &&
-  after !== null &&
-  getChangedFields(before, after).join() === 'sortOrder';
 
 // Ordering a pest's ingredients adds an unrated row for those that have none.
 const isAddedForOrder = ({ before, after }, comparison) =>

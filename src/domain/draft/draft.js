@@ -7,11 +7,11 @@ import {
   applyChanges,
   areRowsEqual,
   getChangedFields,
-  getEditChanges,
-  toEdit,
+  addEdits,
 } from '../diff/rowChanges';
 import { collectContext } from './context';
 import { getRenumberingEdits } from './gallery';
+import { getParents } from './references';
 
 /**
  * @typedef {object} Draft
@@ -96,15 +96,22 @@ export const replaceChanges = (
   changes,
   newConflicts = [],
 ) => {
-  const renumberedChanges = getEditChanges(published, [
-    ...changes.map(toEdit),
-    ...getRenumberingEdits(applyChanges(published, changes), changes),
-  ]);
+  const renumberedChanges = addEdits(
+    published,
+    changes,
+    getRenumberingEdits(published, changes),
+  );
   const changesByTable = groupChangesByTable(
     renumberedChanges,
     draft.changesByTable,
   );
   const bundle = buildDraftBundle(published, changesByTable);
+  // An added row whose parents are all added has no unchanged row around it.
+  const hasPublishedRelative = ({ table, before, after }) =>
+    before ||
+    getParents(table, after).some(parent =>
+      findRow(published, parent.table, parent.key),
+    );
   return {
     ...draft,
     baseId: getBundleId(published),
@@ -113,7 +120,7 @@ export const replaceChanges = (
       isConflictOpen(conflict, bundle),
     ),
     context: applyEdits(
-      collectContext(bundle, renumberedChanges),
+      collectContext(bundle, renumberedChanges.filter(hasPublishedRelative)),
       renumberedChanges.map(({ table, key }) => ({ table, key, row: null })),
     ),
   };

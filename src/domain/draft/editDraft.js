@@ -1,5 +1,6 @@
 import { getRowId } from '../diff/edits';
 import {
+  addEdits,
   applyChanges,
   diffBundles,
   getEditChanges,
@@ -17,11 +18,10 @@ import { mergeChanges } from './merge';
 export const mergeIntoDraft = (draft, published, changes, source) => {
   const bundle = buildDraftBundle(published, draft.changesByTable);
   const merged = mergeChanges(changes, source, bundle);
-  const edits = [...getDraftChanges(draft), ...merged.changes].map(toEdit);
   return replaceChanges(
     draft,
     published,
-    getEditChanges(published, edits),
+    addEdits(published, getDraftChanges(draft), merged.changes.map(toEdit)),
     merged.conflicts,
   );
 };

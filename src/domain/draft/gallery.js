@@ -1,4 +1,5 @@
 import { createCatalog } from '../catalog';
+import { applyChanges } from '../diff/rowChanges';
 import { MAX_GALLERY_IMAGES } from '../validation/limits';
 
 const hasInvalidPositions = images =>
@@ -9,11 +10,11 @@ const hasInvalidPositions = images =>
  * Returns edits that renumber the galleries that `changes` touch, where two
  * editors have used one position. No image is dropped: a seventh blocks Publish.
  */
-export const getRenumberingEdits = (bundle, changes) => {
+export const getRenumberingEdits = (published, changes) => {
+  const imageChanges = changes.filter(({ table }) => table === 'galleryImages');
+  const bundle = applyChanges(published, imageChanges);
   const pestIds = new Set(
-    changes
-      .filter(change => change.table === 'galleryImages')
-      .map(change => (change.after ?? change.before).pestId),
+    imageChanges.map(change => (change.after ?? change.before).pestId),
   );
   return [...pestIds]
     .map(createCatalog(bundle).getPestImages)

@@ -1,6 +1,12 @@
 import { groupBy, indexBy } from '../../utils/collections';
 import { findRow, getRowId } from '../diff/edits';
-import { applyChanges, areRowsEqual, isEffective } from '../diff/rowChanges';
+import {
+  applyChanges,
+  areRowsEqual,
+  isEffective,
+  isOrderOnly,
+} from '../diff/rowChanges';
+import { getOriginId } from '../editing/productSplits';
 import { collectContext } from './context';
 import { mergeRow } from './mergeRow';
 import { cancelRemovals, getMissingParents, separateOrphans } from './repair';
@@ -42,12 +48,27 @@ const createRowConflict = (type, change) => ({
   changes: [change],
 });
 
-const mergeRows = (changes, source, target) => {
+// Where two editors split one product by crop, each row derives from the shared one.
+const getCommonAncestor = (change, currentRow, changesById) => {
+  const { table, before, after } = change;
+  const isSameCrop =
+    table === 'tradeProducts' &&
+    after.cropId &&
+    after.cropId === currentRow.cropId;
+  const origin =
+    isSameCrop &&
+    changesById.get(getRowId({ table, key: getOriginId(after) }))?.before;
+  return origin && !origin.cropId
+    ? { ...origin, id: after.id, cropId: after.cropId }
+    : before;
+};
+
+const mergeRows = (changesById, source, target) => {
   const result = { changes: [], orphans: [], removals: [], conflicts: [] };
-  for (const change of changes) {
+  for (const change of changesById.values()) {
     const currentRow = findRow(target, change.table, change.key);
     const rebasedChange = { ...change, before: currentRow };
-    if (!isEffective(rebasedChange)) {
+    if (!isEffective(rebasedChange) || (!currentRow && isOrderOnly(change))) {
       continue;
     }
     if (areRowsEqual(change.before, currentRow)) {
@@ -56,9 +77,15 @@ const mergeRows = (changes, source, target) => {
       result.orphans.push(change);
     } else if (!change.after) {
       result.changes.push(rebasedChange);
-      result.removals.push(rebasedChange);
+      if (!isOrderOnly({ before: change.before, after: currentRow })) {
+        result.removals.push(rebasedChange);
+      }
     } else {
-      const { row, clashingFields } = mergeRow(change, currentRow);
+      const before = getCommonAncestor(change, currentRow, changesById);
+      const { row, clashingFields } = mergeRow(
+        { ...change, before },
+        currentRow,
+      );
       result.changes.push({ ...rebasedChange, after: row });
       if (clashingFields.length > 0) {
         result.conflicts.push({
@@ -78,10 +105,10 @@ const mergeRows = (changes, source, target) => {
  * apply to `target` and leave no reference dangling; the rest are conflicts.
  */
 export const mergeChanges = (changes, source, target) => {
-  const merged = mergeRows(changes, source, target);
+  const changesById = indexBy(changes, getRowId);
+  const merged = mergeRows(changesById, source, target);
   const parented = separateOrphans(merged.changes, target);
   const kept = cancelRemovals(parented.changes, target, merged.removals);
-  const changesById = indexBy(changes, getRowId);
   return {
     changes: kept.changes,
     conflicts: [

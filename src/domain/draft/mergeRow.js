@@ -1,4 +1,4 @@
-import { getChangedFields } from '../diff/rowChanges';
+import { ORDER_FIELDS, getChangedFields } from '../diff/rowChanges';
 
 // Fields that are only true together. Half of each editor's directions would
 // be a schedule that neither of them read on a label.
@@ -34,10 +34,13 @@ export const copyFields = (row, source, fields) => ({
 
 /**
  * Merges a change into `currentRow`, which has also changed since `before`.
- * The result keeps the values of `currentRow` for each of `clashingFields`.
+ * The result keeps the values of `currentRow` for each of `clashingFields`. An
+ * order never clashes: one move renumbers many rows, and the later move wins.
  */
 export const mergeRow = ({ table, before, after }, currentRow) => {
-  const otherFields = getChangedUnitFields(table, before, currentRow);
+  const otherFields = getChangedUnitFields(table, before, currentRow).filter(
+    field => !ORDER_FIELDS.includes(field),
+  );
   const differingFields = getChangedUnitFields(table, currentRow, after);
   const fields = getChangedUnitFields(table, before, after).filter(field =>
     differingFields.includes(field),

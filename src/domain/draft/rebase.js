@@ -5,6 +5,7 @@ import {
   getDraftContext,
   replaceChanges,
 } from './draft';
+import { adoptIngredientIds } from './ingredientIds';
 import { mergeChanges } from './merge';
 import { getChangesSinceSubmission, isSubmittedBundle } from './submission';
 import { pruneImports } from './undo';
@@ -43,9 +44,10 @@ export const rebaseDraft = (draft, published) => {
     return draft;
   }
   const settled = settleSubmission(draft, published);
+  const ownChanges = adoptIngredientIds(settled.changes, published);
   const { changes, conflicts } = mergeChanges(
-    settled.changes,
-    applyChanges(getDraftContext(draft), settled.changes),
+    ownChanges,
+    applyChanges(getDraftContext(draft), ownChanges),
     published,
   );
   return pruneImports(

@@ -1,5 +1,5 @@
 import { uniqueBy } from '../../utils/collections';
-import { memoizeWeakly } from '../../utils/memoize';
+import { memoize, memoizeWeakly } from '../../utils/memoize';
 import { getRowKey } from '../bundleTables';
 import { createCatalog } from '../catalog';
 import { getRowId } from '../diff/edits';
@@ -26,15 +26,20 @@ const REFERENCES = [
 
 const getCatalog = memoizeWeakly(createCatalog);
 
+const getParentFinder = memoize(table =>
+  memoizeWeakly(row =>
+    REFERENCES.filter(
+      reference => reference.table === table && row[reference.field],
+    ).map(({ field, parentTable, isCascading }) => ({
+      table: parentTable,
+      key: row[field],
+      isCascading,
+    })),
+  ),
+);
+
 /** Returns `{ table, key, isCascading }` for each row that `row` refers to. */
-export const getParents = (table, row) =>
-  REFERENCES.filter(
-    reference => reference.table === table && row[reference.field],
-  ).map(({ field, parentTable, isCascading }) => ({
-    table: parentTable,
-    key: row[field],
-    isCascading,
-  }));
+export const getParents = (table, row) => getParentFinder(table)(row);
 
 /** Returns `{ table, key, row, isCascading }` for each row that refers to `parent`. */
 export const getChildren = (bundle, parent) =>

@@ -1,3 +1,4 @@
+import { findNamesake } from '../diff/namesakes';
 import { SCHEME_BY_KIND, normalizeGroupCode } from '../groups';
 import { sortByName } from '../sorting';
 import { setRating } from './efficacies';
@@ -20,13 +21,24 @@ export const readNewIngredient = (catalog, pestId) => ({
   ratings: pestId ? [{ pestId, rating: null }] : [],
 });
 
-/** A newly typed code needs its scheme, because codes collide across schemes. */
-export const validateIngredient = (catalog, id, { groupScheme, groupCode }) =>
-  groupCode &&
-  !groupScheme &&
-  groupCode !== normalizeGroupCode(catalog.getIngredient(id)?.groupCode)
-    ? { groupScheme: { code: 'schemeRequired' } }
-    : {};
+/** Returns `{ [field]: { code } }` for the rules that depend on other rows. */
+export const validateIngredient = (catalog, id, values) => {
+  const { name, groupScheme, groupCode } = values;
+  const row = catalog.getIngredient(id);
+  // Codes collide across schemes, so a newly typed one needs its scheme.
+  const needsScheme =
+    groupCode &&
+    !groupScheme &&
+    groupCode !== normalizeGroupCode(row?.groupCode);
+  const isDuplicate =
+    name &&
+    name !== row?.name &&
+    findNamesake(catalog, 'activeIngredients', { ...values, id });
+  return {
+    ...(isDuplicate && { name: { code: 'duplicateIngredient' } }),
+    ...(needsScheme && { groupScheme: { code: 'schemeRequired' } }),
+  };
+};
 
 /** `form` is `{ id, values, initialValues }`, with values shaped as `readIngredient`'s. */
 export const saveIngredient = (catalog, form) => {

@@ -1,6 +1,8 @@
+import { createCatalog } from '../catalog';
+import { applyEdits } from '../diff/edits';
+import { splitProduct } from './productSplits';
 import {
   getChangedValues,
-  patchRow,
   pickFields,
   putRow,
   removeRows,
@@ -73,68 +75,20 @@ const saveLinks = (catalog, { table, field, productId, ids, initialIds }) => {
   ];
 };
 
-/** Gives each crop but `cropId` its own copy of a product that has no `cropId`. */
-const splitOffOtherCrops = (catalog, product, cropId, createId) =>
-  catalog
-    .getProductCropIds(product)
-    .filter(otherCropId => otherCropId !== cropId)
-    .flatMap(otherCropId => {
-      const productId = createId();
-      const copyLinks = (table, links) =>
-        links.map(link => putRow(table, { ...link, productId }));
-      const targets = catalog
-        .findRows('productTargets', 'productId', product.id)
-        .filter(({ pestId }) => catalog.getPest(pestId).cropId === otherCropId);
-      return [
-        putRow('tradeProducts', {
-          ...product,
-          id: productId,
-          cropId: otherCropId,
-        }),
-        ...copyLinks(
-          'productIngredients',
-          catalog.findRows('productIngredients', 'productId', product.id),
-        ),
-        ...copyLinks('productTargets', targets),
-        ...removeRows('productTargets', targets),
-      ];
-    });
-
-const saveProductRow = (catalog, form, createId) => {
+const saveProductRows = (catalog, form) => {
   const { id, values, initialValues } = form;
-  const { cropId } = values;
   const row = catalog.getProduct(id);
-  const fields = [...IDENTITY_FIELDS, ...DIRECTION_FIELDS];
-  const changedValues = getChangedValues(
-    initialValues,
-    pickFields(values, [...fields, 'cropId']),
-  );
-  const needsCropId =
-    row &&
-    !row.cropId &&
-    [...DIRECTION_FIELDS, 'cropId'].some(field => field in changedValues);
-  return needsCropId
-    ? [
-        ...patchRow('tradeProducts', row, { ...changedValues, cropId }),
-        ...splitOffOtherCrops(catalog, row, cropId, createId),
-      ]
-    : saveFields(
-        'tradeProducts',
-        { row, newRow: { id, cropId }, fields },
-        form,
-      );
-};
-
-/**
- * `form` is `{ id, values, initialValues }`, with values shaped as
- * `readProduct`'s. Changing the directions of a product with no `cropId` splits
- * it by crop, with ids from `createId`; the other crops keep what they had.
- */
-export const saveProduct = (catalog, form, createId) => {
-  const { id, values, initialValues } = form;
-  const isNew = !catalog.getProduct(id);
+  const isNew = !row;
   return [
-    ...saveProductRow(catalog, form, createId),
+    ...saveFields(
+      'tradeProducts',
+      {
+        row,
+        newRow: { id },
+        fields: [...IDENTITY_FIELDS, ...DIRECTION_FIELDS, 'cropId'],
+      },
+      form,
+    ),
     ...saveLinks(catalog, {
       table: 'productIngredients',
       field: 'ingredientId',
@@ -152,4 +106,24 @@ export const saveProduct = (catalog, form, createId) => {
       initialIds: isNew ? [] : initialValues.pestIds,
     }),
   ];
+};
+
+/**
+ * `form` is `{ id, values, initialValues }`, with values shaped as
+ * `readProduct`'s. Changing the directions of a product with no `cropId` splits
+ * it by crop first; the other crops keep what they had.
+ */
+export const saveProduct = (catalog, form) => {
+  const product = catalog.getProduct(form.id);
+  const { cropId } = form.values;
+  const changedValues = getChangedValues(form.initialValues, form.values);
+  const hasNewDirections = DIRECTION_FIELDS.some(
+    field => field in changedValues,
+  );
+  if (!product || product.cropId || !cropId || !hasNewDirections) {
+    return saveProductRows(catalog, form);
+  }
+  const { edits, id } = splitProduct(catalog, product, cropId);
+  const splitCatalog = createCatalog(applyEdits(catalog.bundle, edits));
+  return [...edits, ...saveProductRows(splitCatalog, { ...form, id })];
 };

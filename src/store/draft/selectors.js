@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { createCatalog } from '../../domain/catalog';
-import { groupChanges } from '../../domain/diff/changeGroups';
+import { batchChanges } from '../../domain/diff/changeBatches';
+import { describeBatches } from '../../domain/diff/changeGroups';
 import { getPublishBlockers } from '../../domain/draft/blockers';
 import {
   buildDraftBundle,
@@ -38,9 +39,15 @@ const selectRowChanges = createSelector(
   changesByTable => getDraftChanges({ changesByTable }),
 );
 
-export const selectChangeGroups = createSelector(
+// The count is on every list, and must not wait for the descriptions.
+const selectChangeBatches = createSelector(
   [selectRowChanges, selectPublishedBundle, selectDraftBundle],
-  groupChanges,
+  batchChanges,
+);
+
+export const selectChangeGroups = createSelector(
+  [selectChangeBatches],
+  describeBatches,
 );
 
 export const selectPublishBlockers = createSelector(
@@ -57,7 +64,7 @@ export const selectDraftConflictCount = state =>
   selectDraft(state).conflicts.length;
 
 export const selectDraftChangeCount = state =>
-  selectChangeGroups(state).length + selectDraftConflictCount(state);
+  selectChangeBatches(state).length + selectDraftConflictCount(state);
 
 export const selectHasUnpublishedWork = state =>
   hasUnpublishedWork(selectDraft(state));

@@ -1,15 +1,24 @@
+import { createCatalog } from '../../../src/domain/catalog';
 import { groupChanges } from '../../../src/domain/diff/changeGroups';
 import { applyEdits, findRow } from '../../../src/domain/diff/edits';
+import {
+  addSeenRows,
+  summarizeForReader,
+} from '../../../src/domain/diff/readerSummary';
 import { diffBundles } from '../../../src/domain/diff/rowChanges';
 import { getRemovalEdits } from '../../../src/domain/draft/references';
+import { undoChanges } from '../../../src/domain/draft/undo';
+import { readProduct, saveProduct } from '../../../src/domain/editing/products';
 import { createBundle } from '../../fixtures/bundle';
 import {
+  createDraft,
   createImageEdit,
   createPestEdits,
   patchProduct,
   patchRow,
   putRow,
 } from '../../fixtures/draftActions';
+import { createBundleWithSharedProduct, createForm } from '../editing/helpers';
 
 const published = createBundle();
 
@@ -109,4 +118,93 @@ test('a change that needs a label check is listed first', () => {
     'Phosmet 70 W',
     'Apples',
   ]);
+});
+
+test('moving a pest to another row of the same name shows a shorter PHI', () => {
+  const product = findRow(published, 'tradeProducts', 'phosmet-w');
+  const before = applyEdits(published, [
+    putRow('tradeProducts', { ...product, id: 'late', phiDays: 4 }),
+  ]);
+  const [group] = getGroups(
+    [
+      {
+        ...putRow('productTargets', {
+          productId: product.id,
+          pestId: 'curculio',
+        }),
+        row: null,
+      },
+      putRow('productTargets', { productId: 'late', pestId: 'curculio' }),
+    ],
+    before,
+  );
+  expect(group.details[0]).toMatchObject({ field: 'phi', trend: 'shortened' });
+});
+
+test('a change to one of two rows of one name says which pests it is for', () => {
+  const before = applyEdits(published, [
+    patchProduct(published, 'captan-4l', { name: 'Captan 80 WDG' }),
+  ]);
+  const [group] = getGroups(
+    [patchProduct(before, 'captan-4l', { reiHours: 48 })],
+    before,
+  );
+  expect(group.details).toMatchObject([
+    { field: 'rei' },
+    { field: 'targets', names: ['Peach scab'] },
+  ]);
+});
+
+test('a changed caption shows its old and new text', () => {
+  const [group] = getGroups([
+    patchRow(published, 'galleryImages', 'brown-rot-1', { caption: 'Mummy' }),
+  ]);
+  expect(group.details).toContainEqual(
+    expect.objectContaining({ before: 'Spores on fruit', after: 'Mummy' }),
+  );
+});
+
+test.each([
+  ['peach', true],
+  ['apple', false],
+])('a second "Brown rot" on %s is flagged: %p', (cropId, expected) => {
+  const [group] = getGroups(createPestEdits('Brown Rot', cropId));
+  expect(group.needsLabelCheck).toBe(expected);
+});
+
+describe.each([
+  ['peach', 'Peach'],
+  ['apple', 'Apple'],
+])('a shared product that is split by an edit on %s', (cropId, cropName) => {
+  const before = createBundleWithSharedProduct();
+  const catalog = createCatalog(before);
+  const edits = saveProduct(
+    catalog,
+    createForm('sulfur', readProduct(catalog, 'sulfur', cropId), {
+      phiDays: 0,
+    }),
+  );
+
+  test('shows only that edit', () => {
+    expect(getGroups(edits, before)).toMatchObject([
+      {
+        action: 'changed',
+        title: ['Sulfur', cropName],
+        details: [{ field: 'phi', trend: 'shortened' }],
+      },
+    ]);
+  });
+
+  test('is undone whole', () => {
+    const [{ rowChanges }] = getGroups(edits, before);
+    const draft = undoChanges(createDraft(before, edits), before, rowChanges);
+    expect(draft.changesByTable).toEqual({});
+  });
+
+  test('tells growers of no removed product', () => {
+    const after = applyEdits(before, edits);
+    expect(
+      summarizeForReader(addSeenRows([], before, after), after),
+    ).toMatchObject({ changeCount: 1, urgentCount: 0 });
+  });
 });

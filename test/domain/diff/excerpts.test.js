@@ -1,14 +1,22 @@
 import { getExcerpts } from '../../../src/domain/diff/excerpts';
 
-test('shows the words around a difference in a long text', () => {
+test('shows every changed sentence, however far apart they are', () => {
+  const filler = 'Remove the mummies. '.repeat(30);
   expect(
     getExcerpts(
-      'Scout the border rows every 7 days from petal fall until harvest.',
-      'Scout the border rows every 3 days from petal fall until harvest.',
+      `Scout weekly. ${filler}Apply 0.5 lb.`,
+      `Scout daily. ${filler}Apply 5 lb.`,
     ),
   ).toEqual({
-    before: '…border rows every 7 days from petal…',
-    after: '…border rows every 3 days from petal…',
+    before: 'Scout weekly. … Apply 0.5 lb.',
+    after: 'Scout daily. … Apply 5 lb.',
+  });
+});
+
+test('shows reordered sentences whole', () => {
+  expect(getExcerpts('Prune. Spray.', 'Spray. Prune.')).toEqual({
+    before: 'Prune. Spray.',
+    after: 'Spray. Prune.',
   });
 });
 

@@ -74,7 +74,6 @@ const saveAnyProduct = ({ catalog, choose, createId }, id, values) =>
       ingredientIds: pickIds(catalog.bundle.activeIngredients, choose),
       pestIds: pickIds(catalog.getCropPests(values.cropId), choose),
     }),
-    createId,
   );
 
 const saveAnyGroup = ({ catalog, choose }, groupKey) => {

@@ -23,7 +23,6 @@ const editProduct = (id, cropId, changedValues) =>
     saveProduct(
       catalog,
       createForm(id, readProduct(catalog, id, cropId), changedValues),
-      () => 'split',
     ),
   );
 
@@ -93,9 +92,9 @@ describe('a product with no cropId', () => {
       { id: 'sulfur', cropId: 'apple', phiDays: 30 },
     ]);
     expect(findSulfur('peach-scab')).toMatchObject([
-      { id: 'split', cropId: 'peach', phiDays: 1, labelUrl: 'label' },
+      { id: 'sulfur.peach', cropId: 'peach', phiDays: 1, labelUrl: 'label' },
     ]);
-    expect(getNames(edited.getProductIngredients('split'))).toEqual([
+    expect(getNames(edited.getProductIngredients('sulfur.peach'))).toEqual([
       'Bacillus subtilis',
     ]);
   });

@@ -3,9 +3,9 @@ import Header from '../../../components/Header';
 import Screen from '../../../components/Screen';
 import { selectHasUnpublishedWork } from '../../../store/draft';
 import AboveBottomBar from './AboveBottomBar';
-import PublishBar from './PublishBar';
+import DraftStatusBar from './DraftStatusBar';
 
-/** The frame of a catalog list. Its Publish bar waits for a change, unless `isBarPinned`. */
+/** The frame of a catalog list. Its draft bar waits for a change, unless `isBarPinned`. */
 const ListScreen = ({
   tabs,
   isBarPinned = false,
@@ -17,7 +17,7 @@ const ListScreen = ({
     <Screen>
       <Header {...headerProps}>{tabs}</Header>
       <AboveBottomBar hasBar={hasBar}>{children}</AboveBottomBar>
-      {hasBar && <PublishBar />}
+      {hasBar && <DraftStatusBar />}
     </Screen>
   );
 };

@@ -16,9 +16,9 @@ const TABS = ['ingredients', 'products'];
 
 const PestScreen = ({ navigation, route }) => {
   const { t } = useTranslation('editor');
-  const { pestId } = route.params;
+  const { pestId, initialTab = TABS[0] } = route.params;
   const catalog = useSelector(selectDraftCatalog);
-  const [tab, setTab] = useState(TABS[0]);
+  const [tab, setTab] = useState(initialTab);
   const pest = catalog.getPest(pestId);
   useBackWhenMissing(pest);
   if (!pest) {

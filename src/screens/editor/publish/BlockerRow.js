@@ -28,7 +28,7 @@ const getFormRoute = ({ table, row, field: focusField }) => {
     efficacies: ['IngredientForm', { ingredientId }],
     tradeProducts: ['ProductForm', { productId: key, focusField }],
     productIngredients: ['ProductForm', { productId }],
-    productTargets: ['ProductForm', { productId }],
+    productTargets: ['EditorPest', { pestId, initialTab: 'products' }],
   }[table];
 };
 

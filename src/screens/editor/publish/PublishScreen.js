@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import EmptyState from '../../../components/EmptyState';
 import Header from '../../../components/Header';
 import IconButton from '../../../components/IconButton';
 import Screen from '../../../components/Screen';
 import ScreenScrollView from '../../../components/ScreenScrollView';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { selectPublishedBundle } from '../../../store/bundle';
 import { selectHasUnpublishedWork } from '../../../store/draft';
 import DraftReview from './DraftReview';
@@ -14,16 +16,20 @@ import { usePublish } from './usePublish';
 const Outcome = ({ version, onDone }) => {
   const { t } = useTranslation('editor');
   const name = version ? 'success' : 'empty';
+  useAnnouncement(version && t('publish.success.title', { version }));
   return (
-    <ScreenScrollView aria-live="polite">
-      <EmptyState
-        icon={version ? 'checkmark-circle-outline' : 'documents-outline'}
-        tone={version ? 'success' : 'info'}
-        title={t(`publish.${name}.title`, { version })}
-        message={t(`publish.${name}.message`)}
-        actionLabel={t(`publish.${name}.action`)}
-        onAction={onDone}
-      />
+    <ScreenScrollView>
+      <View aria-live="polite" style={styles.outcome}>
+        {' '}
+        <EmptyState
+          icon={version ? 'checkmark-circle-outline' : 'documents-outline'}
+          tone={version ? 'success' : 'info'}
+          title={t(`publish.${name}.title`, { version })}
+          message={t(`publish.${name}.message`)}
+          actionLabel={t(`publish.${name}.action`)}
+          onAction={onDone}
+        />
+      </View>
     </ScreenScrollView>
   );
 };
@@ -69,5 +75,7 @@ const PublishScreen = ({ navigation }) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({ outcome: { flexGrow: 1 } });
 
 export default PublishScreen;

@@ -10,7 +10,7 @@ import {
   selectDraftConflictCount,
 } from '../../../store/draft';
 
-const PublishBar = () => {
+const DraftStatusBar = () => {
   const { t } = useTranslation('editor');
   const navigation = useNavigation();
   const changeCount = useSelector(selectDraftChangeCount);
@@ -50,4 +50,4 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
 });
 
-export default PublishBar;
+export default DraftStatusBar;
