@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useDialog } from './useDialog';
 
 /**
- * Asks before a form with unsaved input is left. Returns `allowRemoval`, to be
- * called after a save or delete and before navigating away.
+ * Asks before a form with unsaved input is left, and calls `onDiscard` if the
+ * input is given up. Returns `allowRemoval`, to be called after a save or delete
+ * and before navigating away.
  */
-export const useDiscardGuard = isDirty => {
+export const useDiscardGuard = (isDirty, onDiscard) => {
   const { t } = useTranslation();
   const { confirm } = useDialog();
   const navigation = useNavigation();
@@ -25,6 +26,9 @@ export const useDiscardGuard = isDirty => {
         isDestructive: true,
       }));
     if (shouldRemove) {
+      if (!isRemovalAllowed.current) {
+        onDiscard?.();
+      }
       navigation.dispatch(data.action);
     }
   });

@@ -7,6 +7,10 @@ import {
   PERSISTED_SESSION_FIELDS,
   editorSessionReducer,
 } from './editorSession';
+import {
+  PERSISTED_FORM_BACKUP_FIELDS,
+  formBackupsReducer,
+} from './formBackups';
 import { createListeners } from './listeners';
 import { mediaDownloadsReducer } from './media';
 import { networkReducer } from './network';
@@ -31,6 +35,12 @@ const createReducers = storage => ({
     editorSessionReducer,
     storage,
     { whitelist: PERSISTED_SESSION_FIELDS },
+  ),
+  formBackups: createPersistedReducer(
+    'formBackups',
+    formBackupsReducer,
+    storage,
+    { whitelist: PERSISTED_FORM_BACKUP_FIELDS },
   ),
   mediaDownloads: mediaDownloadsReducer,
   network: networkReducer,

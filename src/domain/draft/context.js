@@ -9,7 +9,7 @@ const getParts = (bundle, parent) =>
   parent.table === 'crops' ? [] : getCascadingChildren(bundle, parent);
 
 /** Returns edits that add the rows at `addresses` and their ancestors. */
-const getLineage = (bundle, addresses) => {
+export const getLineage = (bundle, addresses) => {
   const editsById = new Map();
   const addRow = ({ table, key }) => {
     const id = getRowId({ table, key });

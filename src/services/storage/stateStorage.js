@@ -7,6 +7,7 @@ export const FORMAT_VERSIONS = {
   bundle: 1,
   draft: 1,
   editorSession: 1,
+  formBackups: 1,
   preferences: 1,
   sprayLog: 1,
   whatChanged: 1,

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { applyEdits } from '../../../src/domain/diff/edits';
 import { createBundle } from '../../fixtures/bundle';
 import { patchProduct } from '../../fixtures/draftActions';
@@ -146,15 +146,27 @@ describe('the product form', () => {
     await expectText('1 needs your choice');
   });
 
-  test('writes nothing to storage while the editor types', async () => {
+  test('stores the form alone while the editor types', async () => {
     await press(/^Captan 80 WDG/);
     await screen.findByLabelText('Name');
     const setMany = jest.spyOn(editor.device.storage, 'setMany');
     setMany.mockClear();
     await typeText('Name', 'Captan Plus');
-    await screen.findByDisplayValue('Captan Plus');
-    expect(setMany).not.toHaveBeenCalled();
+    await waitFor(() => expect(setMany).toHaveBeenCalled());
+    expect(setMany.mock.calls.flatMap(([rows]) => Object.keys(rows))).toEqual([
+      'formBackups',
+      'formBackups:0',
+    ]);
   });
+});
+
+test('an ingredient name that is taken is refused', async () => {
+  await renderEditor();
+  await press(/^Active ingredients/);
+  await press('Add ingredient');
+  await typeText('Name', 'captan');
+  await press('Save');
+  await expectText('This ingredient already exists.');
 });
 
 describe('groups', () => {

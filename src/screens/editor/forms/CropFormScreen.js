@@ -1,5 +1,3 @@
-import { nanoid } from '@reduxjs/toolkit';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import SectionCard from '../../../components/SectionCard';
 import { readCrop, saveCrop } from '../../../domain/editing/crops';
@@ -8,21 +6,19 @@ import { useDeletion } from '../catalog/useDeletion';
 import CropImageField from '../media/CropImageField';
 import EditorTextField from './EditorTextField';
 import FormScreen from './FormScreen';
-import { useBaseCatalog, useEditorForm } from './useEditorForm';
+import { useEditorForm } from './useEditorForm';
 
-const CropFormScreen = ({ route }) => {
+const CropFormScreen = () => {
   const { t } = useTranslation('editor');
-  const baseCatalog = useBaseCatalog();
   const { requestCropDeletion } = useDeletion();
-  const [id] = useState(route.params?.cropId ?? nanoid);
-  const crop = baseCatalog.getCrop(id);
   const form = useEditorForm({
-    baseCatalog,
+    table: 'crops',
     rules: FIELD_RULES.crops,
-    readValues: () => readCrop(baseCatalog, id),
-    getEdits: state => saveCrop(baseCatalog, { id, ...state }),
+    readValues: readCrop,
+    getEdits: saveCrop,
   });
-  const { control } = form;
+  const { catalog, control, id } = form;
+  const crop = catalog.getCrop(id);
 
   return (
     <FormScreen

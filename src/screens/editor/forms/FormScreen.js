@@ -3,6 +3,7 @@ import BottomBar from '../../../components/BottomBar';
 import Button from '../../../components/Button';
 import Header from '../../../components/Header';
 import IconButton from '../../../components/IconButton';
+import Notice from '../../../components/Notice';
 import Screen from '../../../components/Screen';
 import ScreenScrollView from '../../../components/ScreenScrollView';
 
@@ -39,7 +40,12 @@ const FormScreen = ({
           )
         }
       />
-      <ScreenScrollView ref={scrollRef}>{children}</ScreenScrollView>
+      <ScreenScrollView ref={scrollRef}>
+        {form.isRecovered && (
+          <Notice message={t('editor:forms.backup.recovered')} />
+        )}
+        {children}
+      </ScreenScrollView>
       <BottomBar>
         <Button label={t('actions.save')} onPress={form.save} />
       </BottomBar>

@@ -19,7 +19,7 @@ import EditorTextField from './EditorTextField';
 import FormScreen from './FormScreen';
 import GroupColorField from './GroupColorField';
 import SchemeField from './SchemeField';
-import { useBaseCatalog, useEditorForm } from './useEditorForm';
+import { useEditorForm } from './useEditorForm';
 
 const RULES = FIELD_RULES.modeGroups;
 
@@ -27,6 +27,11 @@ const getUnusedColor = ({ modeGroups }) =>
   GROUP_COLOR_CHOICES.find(color =>
     modeGroups.every(group => group.colorHex !== color),
   ) ?? GROUP_COLOR_CHOICES[0];
+
+const readRouteGroup = (catalog, id, { scheme = 'FRAC', code = null } = {}) =>
+  findGroup(catalog, id)
+    ? readGroup(catalog, id)
+    : { scheme, code, label: null, colorHex: getUnusedColor(catalog.bundle) };
 
 const GroupPreview = ({ control }) => {
   const { scheme, code, colorHex } = useWatch({ control });
@@ -41,28 +46,19 @@ const GroupPreview = ({ control }) => {
 /** Besides `groupKey`, the route can give the `scheme` and `code` of a new group. */
 const GroupFormScreen = ({ route }) => {
   const { t } = useTranslation('editor');
-  const baseCatalog = useBaseCatalog();
   const { requestGroupDeletion } = useDeletion();
-  const { groupKey: id, scheme = 'FRAC', code = null } = route.params ?? {};
-  const group = findGroup(baseCatalog, id);
-  const ingredientCount = group
-    ? getGroupIngredients(baseCatalog, group).length
-    : 0;
   const form = useEditorForm({
-    baseCatalog,
+    table: 'modeGroups',
     rules: RULES,
-    readValues: () => ({
-      ...readGroup(baseCatalog, id),
-      ...(!group && {
-        scheme,
-        code,
-        colorHex: getUnusedColor(baseCatalog.bundle),
-      }),
-    }),
-    validate: values => validateGroup(baseCatalog, id, values),
-    getEdits: state => saveGroup(baseCatalog, { id, ...state }),
+    readValues: (...row) => readRouteGroup(...row, route.params),
+    validate: validateGroup,
+    getEdits: saveGroup,
   });
-  const { control } = form;
+  const { catalog, control, id } = form;
+  const group = findGroup(catalog, id);
+  const ingredientCount = group
+    ? getGroupIngredients(catalog, group).length
+    : 0;
 
   return (
     <FormScreen

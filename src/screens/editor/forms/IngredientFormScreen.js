@@ -1,5 +1,3 @@
-import { nanoid } from '@reduxjs/toolkit';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import SectionCard from '../../../components/SectionCard';
 import {
@@ -15,26 +13,24 @@ import FormScreen from './FormScreen';
 import GroupCodeFields from './GroupCodeFields';
 import IngredientProductsRow from './IngredientProductsRow';
 import RatingsSection from './RatingsSection';
-import { useBaseCatalog, useEditorForm } from './useEditorForm';
+import { useEditorForm } from './useEditorForm';
 
 /** An `ingredientId` that does not exist yet is created. `pestId` lists it for that pest. */
 const IngredientFormScreen = ({ route: { params } }) => {
   const { t } = useTranslation('editor');
-  const baseCatalog = useBaseCatalog();
   const { requestIngredientDeletion } = useDeletion();
-  const [id] = useState(params?.ingredientId ?? nanoid);
-  const ingredient = baseCatalog.getIngredient(id);
   const form = useEditorForm({
-    baseCatalog,
+    table: 'activeIngredients',
     rules: FIELD_RULES.activeIngredients,
-    readValues: () =>
-      ingredient
-        ? readIngredient(baseCatalog, id)
-        : readNewIngredient(baseCatalog, params?.pestId),
-    validate: values => validateIngredient(baseCatalog, id, values),
-    getEdits: state => saveIngredient(baseCatalog, { id, ...state }),
+    readValues: (catalog, id) =>
+      catalog.getIngredient(id)
+        ? readIngredient(catalog, id)
+        : readNewIngredient(catalog, params?.pestId),
+    validate: validateIngredient,
+    getEdits: saveIngredient,
   });
-  const { control } = form;
+  const { catalog, control, id } = form;
+  const ingredient = catalog.getIngredient(id);
 
   return (
     <FormScreen
@@ -58,7 +54,7 @@ const IngredientFormScreen = ({ route: { params } }) => {
       >
         <GroupCodeFields control={control} />
       </SectionCard>
-      <RatingsSection control={control} catalog={baseCatalog} />
+      <RatingsSection control={control} catalog={catalog} />
       <IngredientProductsRow ingredientId={id} />
     </FormScreen>
   );

@@ -1,5 +1,4 @@
-import { nanoid } from '@reduxjs/toolkit';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import SectionCard from '../../../components/SectionCard';
@@ -19,30 +18,34 @@ import ChoiceField from './ChoiceField';
 import EditorTextField from './EditorTextField';
 import FormScreen from './FormScreen';
 import ScientificNameField from './ScientificNameField';
-import { useBaseCatalog, useEditorForm } from './useEditorForm';
+import { useEditorForm } from './useEditorForm';
 
 const MORE_PAGE_FIELDS = PEST_TEXT_FIELDS.filter(field => field !== 'overview');
 
 const PestFormScreen = ({ route: { params } }) => {
   const { t } = useTranslation('editor');
-  const baseCatalog = useBaseCatalog();
   const { requestPestDeletion } = useDeletion();
   const scrollRef = useRef(null);
-  const [id] = useState(params.pestId ?? nanoid);
-  const pest = baseCatalog.getPest(id);
-  const cropId = pest?.cropId ?? params.cropId;
   const form = useEditorForm({
-    baseCatalog,
+    table: 'pests',
     rules: PEST_FORM_RULES,
-    readValues: () => ({
-      ...readPest(baseCatalog, id),
-      cropId,
-      kind: pest?.kind ?? params.kind ?? 'insect',
+    readValues: (catalog, id) => ({
+      ...readPest(catalog, id),
+      ...(!catalog.getPest(id) && {
+        cropId: params.cropId,
+        kind: params.kind ?? 'insect',
+      }),
     }),
-    validate: values => validateGallery(values.images),
-    getEdits: state => savePest(baseCatalog, { id, ...state }),
+    validate: (catalog, id, { images }) => validateGallery(images),
+    getEdits: savePest,
   });
-  const { control } = form;
+  const {
+    catalog,
+    control,
+    id,
+    initialInputs: { cropId },
+  } = form;
+  const pest = catalog.getPest(id);
   const kind = useWatch({ control, name: 'kind' });
 
   // A media field has no input that could take the focus, so its card scrolls into view.
@@ -62,7 +65,7 @@ const PestFormScreen = ({ route: { params } }) => {
       form={form}
       scrollRef={scrollRef}
       title={t(pest ? 'forms.pest.edit' : 'forms.pest.new')}
-      subtitle={baseCatalog.getCrop(cropId).name}
+      subtitle={catalog.getCrop(cropId).name}
       onDelete={pest && (() => requestPestDeletion(pest))}
     >
       <SectionCard icon={KIND_ICONS[kind]} title={t('forms.sections.identity')}>

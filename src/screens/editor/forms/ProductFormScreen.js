@@ -1,5 +1,3 @@
-import { nanoid } from '@reduxjs/toolkit';
-import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import Notice from '../../../components/Notice';
@@ -19,7 +17,7 @@ import FormScreen from './FormScreen';
 import HazardFields from './HazardFields';
 import ProductIngredientsField from './ProductIngredientsField';
 import ProductPestsField from './ProductPestsField';
-import { useBaseCatalog, useEditorForm } from './useEditorForm';
+import { useEditorForm } from './useEditorForm';
 
 const readRouteProduct = (
   catalog,
@@ -38,20 +36,17 @@ const readRouteProduct = (
  */
 const ProductFormScreen = ({ route: { params = {} } }) => {
   const { t } = useTranslation('editor');
-  const baseCatalog = useBaseCatalog();
   const { requestProductDeletion } = useDeletion();
-  const [id] = useState(params.productId ?? nanoid);
-  const [storedValues] = useState(() => readRouteProduct(baseCatalog, params));
-  const product = baseCatalog.getProduct(id);
-  const cropName = baseCatalog.getCrop(storedValues.cropId)?.name;
-  const isShared = product && baseCatalog.getProductCropIds(product).length > 1;
   const form = useEditorForm({
-    baseCatalog,
+    table: 'tradeProducts',
     rules: FIELD_RULES.tradeProducts,
-    readValues: () => storedValues,
-    getEdits: state => saveProduct(baseCatalog, { id, ...state }, nanoid),
+    readValues: catalog => readRouteProduct(catalog, params),
+    getEdits: saveProduct,
   });
-  const { control } = form;
+  const { catalog, control, id, initialInputs } = form;
+  const product = catalog.getProduct(id);
+  const cropName = catalog.getCrop(initialInputs.cropId)?.name;
+  const isShared = product && catalog.getProductCropIds(product).length > 1;
 
   return (
     <FormScreen
@@ -111,7 +106,7 @@ const ProductFormScreen = ({ route: { params = {} } }) => {
             tone="warning"
             message={t('forms.product.shared', {
               cropName,
-              cropNames: formatProductCrops(baseCatalog, product),
+              cropNames: formatProductCrops(catalog, product),
             })}
           />
         )}
@@ -121,7 +116,7 @@ const ProductFormScreen = ({ route: { params = {} } }) => {
         <HazardFields control={control} />
       </SectionCard>
       <SectionCard icon="bug-outline" title={t('fields.pestIds')}>
-        <ProductPestsField control={control} catalog={baseCatalog} />
+        <ProductPestsField control={control} catalog={catalog} />
       </SectionCard>
     </FormScreen>
   );

@@ -1,10 +1,9 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useStore } from 'react-redux';
 import {
-  formatValues,
   parseInputs,
   validateInputs,
 } from '../../../domain/validation/formInput';
@@ -13,42 +12,40 @@ import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useToast } from '../../../hooks/useToast';
 import {
   applyDraftEdits,
-  selectDraftCatalog,
   selectDraftConflictCount,
 } from '../../../store/draft';
-
-/** Returns the draft's catalog as it was when the screen opened. */
-export const useBaseCatalog = () => {
-  const store = useStore();
-  return useState(() => selectDraftCatalog(store.getState()))[0];
-};
+import {
+  formBackupRemoved,
+  releaseFormBackup,
+} from '../../../store/formBackups';
+import { createFormSession } from './formSession';
+import { useFormBackup } from './useFormBackup';
 
 /**
- * The state of one editor form. Typing stays inside it; Save writes the edits
- * of `getEdits({ values, initialValues })` to the draft, merged with whatever
- * has changed since `baseCatalog`. `validate(values)` adds cross-field errors.
+ * The state of the form for one row of `table`. `readValues(catalog, id)` fills
+ * it, and `validate(catalog, id, values)` adds cross-field errors. Save writes
+ * `getEdits(catalog, { id, values, initialValues })` to the draft, merged with
+ * whatever has changed since the form opened.
  */
-export const useEditorForm = ({
-  baseCatalog,
-  rules,
-  readValues,
-  getEdits,
-  validate,
-}) => {
+export const useEditorForm = options => {
+  const { rules, getEdits, validate } = options;
   const { t } = useTranslation('editor');
   const dispatch = useDispatch();
   const store = useStore();
   const navigation = useNavigation();
   const showToast = useToast();
   const { showDialog } = useDialog();
-  const focusField = useRoute().params?.focusField;
-  const [initialInputs] = useState(() => formatValues(rules, readValues()));
+  const route = useRoute();
+  const focusField = route.params?.focusField;
+  const [
+    { backupId, catalog, createBackup, id, initialInputs, recoveredInputs },
+  ] = useState(() => createFormSession(store.getState(), route, options));
   const isClosed = useRef(false);
 
   const resolveInputs = inputs => {
     const values = parseInputs(rules, inputs);
     const errors = Object.entries({
-      ...validate?.(values),
+      ...validate?.(catalog, id, values),
       ...validateInputs(rules, inputs),
     }).map(([field, error]) => [
       field,
@@ -60,11 +57,40 @@ export const useEditorForm = ({
     };
   };
 
-  const { control, formState, handleSubmit, setFocus, trigger } = useForm({
-    defaultValues: initialInputs,
+  const {
+    control,
+    formState,
+    getValues,
+    handleSubmit,
+    setFocus,
+    subscribe,
+    trigger,
+  } = useForm({
+    defaultValues: recoveredInputs ?? initialInputs,
     resolver: resolveInputs,
   });
-  const allowRemoval = useDiscardGuard(formState.isDirty);
+  const isRecovered = Boolean(recoveredInputs);
+  const hasUnsavedInput = formState.isDirty || isRecovered;
+  const stopBackup = useFormBackup(
+    subscribe,
+    useCallback(() => createBackup(getValues()), [createBackup, getValues]),
+  );
+  const allowRemoval = useDiscardGuard(hasUnsavedInput, () => {
+    stopBackup();
+    dispatch(formBackupRemoved(backupId));
+  });
+
+  // The previous form's "Saved" must not seem to be about this one.
+  useEffect(() => {
+    showToast(null);
+  }, [showToast]);
+
+  // An unchanged form is left without the guard, possibly before its next backup.
+  useEffect(() => {
+    if (!hasUnsavedInput) {
+      dispatch(releaseFormBackup(backupId));
+    }
+  }, [backupId, dispatch, hasUnsavedInput]);
 
   useEffect(() => {
     if (focusField) {
@@ -75,6 +101,8 @@ export const useEditorForm = ({
 
   const close = () => {
     isClosed.current = true;
+    stopBackup();
+    dispatch(releaseFormBackup(backupId));
     allowRemoval();
     navigation.goBack();
   };
@@ -84,12 +112,13 @@ export const useEditorForm = ({
     if (isClosed.current) {
       return;
     }
-    const edits = getEdits({
+    const edits = getEdits(catalog, {
+      id,
       values,
       initialValues: parseInputs(rules, initialInputs),
     });
     const conflictCount = selectDraftConflictCount(store.getState());
-    dispatch(applyDraftEdits(edits, { baseBundle: baseCatalog.bundle }));
+    dispatch(applyDraftEdits(edits, { baseBundle: catalog.bundle }));
     close();
     if (selectDraftConflictCount(store.getState()) > conflictCount) {
       showDialog({
@@ -106,5 +135,14 @@ export const useEditorForm = ({
     showToast({ message: t('forms.invalid') }),
   );
 
-  return { control, focusField, close, save };
+  return {
+    catalog,
+    close,
+    control,
+    focusField,
+    id,
+    initialInputs,
+    isRecovered,
+    save,
+  };
 };

@@ -9,6 +9,7 @@ import RowThumbnail from '../catalog/RowThumbnail';
 import { useDeletion } from '../catalog/useDeletion';
 import { useDraftEditing } from '../catalog/useDraftEditing';
 import HomeMenu from './HomeMenu';
+import InterruptedForms from './InterruptedForms';
 
 const EditorHomeScreen = ({ navigation }) => {
   const { t } = useTranslation('editor');
@@ -55,6 +56,7 @@ const EditorHomeScreen = ({ navigation }) => {
         rows={rows}
         textKey="crops"
         icon="nutrition-outline"
+        header={<InterruptedForms />}
         footer={<HomeMenu />}
         onAdd={() => navigation.navigate('CropForm')}
         onMove={(...indexes) => applyEdits(moveCrop(catalog, ...indexes))}

@@ -14,16 +14,23 @@ import {
   removeUnusedDraftMedia,
 } from '../../../services/draftMedia';
 import { selectDraftMediaKeys } from '../../../store/draft';
+import { selectFormBackupMediaKeys } from '../../../store/formBackups';
 import { flushStorage } from '../../../store/persistence';
 
 const removeUnusedFiles =
   () =>
   async (dispatch, getState, { device }) => {
-    // Until the draft is stored, a restart brings back one that may need more files.
-    if (await dispatch(flushStorage('draft'))) {
+    // Until both are stored, a restart brings back state that may need more files.
+    if (
+      (await dispatch(flushStorage('draft'))) &&
+      (await dispatch(flushStorage('formBackups')))
+    ) {
       await removeUnusedDraftMedia(
         device.fileSystem,
-        selectDraftMediaKeys(getState()),
+        new Set([
+          ...selectDraftMediaKeys(getState()),
+          ...selectFormBackupMediaKeys(getState()),
+        ]),
       );
     }
   };
