@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { Animated, SectionList, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getNextSort } from '../../domain/sorting';
@@ -13,6 +13,8 @@ import SectionTitle from './SectionTitle';
 import TableRow from './TableRow';
 
 const MIN_ROW_HEIGHT = 52;
+// In screens. Few mounted rows keep a sort fast; a fling needs more of them ready.
+const WINDOW_SIZES = { initial: 3, scrolled: 9 };
 
 // Keying by index lets a sort update the mounted rows instead of replacing them.
 const getIndexKey = (_, index) => String(index);
@@ -54,6 +56,7 @@ const DataTable = ({
   const insets = useSafeAreaInsets();
   const { scrollX, pinnedStyle, onScroll } = usePinning();
   const [sort, setSort] = useState(null);
+  const [windowSize, setWindowSize] = useState(WINDOW_SIZES.initial);
   const [collapsedByKey, setCollapsedByKey] = useState({});
 
   const viewportWidth = width - insets.left - insets.right;
@@ -61,6 +64,13 @@ const DataTable = ({
     () => getTableLayout(columns, viewportWidth, fontScale),
     [columns, fontScale, viewportWidth],
   );
+  // With other column widths, the old offset could cut a column.
+  const scrollViewRef = useRef(null);
+  const snapOffsetsKey = snapOffsets.join();
+  useEffect(() => {
+    scrollViewRef.current.scrollTo({ x: 0, animated: false });
+  }, [snapOffsetsKey]);
+
   const listSections = useMemo(
     () =>
       sections.map(section => ({
@@ -72,6 +82,11 @@ const DataTable = ({
     [collapsedByKey, sections, sort, sortKeys],
   );
   const layout = { columns, widths, pinnedStyle };
+
+  const sortByColumn = columnId => {
+    setSort(getNextSort(sort, columnId));
+    setWindowSize(WINDOW_SIZES.initial);
+  };
 
   const renderPinned = content => (
     <Animated.View style={[{ width: viewportWidth }, pinnedStyle]}>
@@ -102,7 +117,7 @@ const DataTable = ({
         <ColumnHeaders
           {...layout}
           sort={sort}
-          onSort={columnId => setSort(getNextSort(sort, columnId))}
+          onSort={sortByColumn}
           onExplain={onExplain}
         >
           {snapOffsets.length > 1 && (
@@ -128,6 +143,7 @@ const DataTable = ({
 
   return (
     <Animated.ScrollView
+      ref={scrollViewRef}
       testID="table"
       horizontal
       snapToOffsets={snapOffsets}
@@ -151,7 +167,8 @@ const DataTable = ({
         ListFooterComponent={renderPinned(footer)}
         stickySectionHeadersEnabled
         initialNumToRender={Math.ceil(height / MIN_ROW_HEIGHT) - 2}
-        windowSize={3}
+        windowSize={windowSize}
+        onScroll={() => setWindowSize(WINDOW_SIZES.scrolled)}
         showsVerticalScrollIndicator={false}
         style={{ width: totalWidth }}
         contentContainerStyle={{ paddingBottom: insets.bottom }}

@@ -26,7 +26,7 @@ const createTextColumn = (id, width, getText) => ({
 const createIntervalColumn = (id, getInterval, products) => ({
   id,
   term: id,
-  width: products.some(product => getInterval(product).note) ? 122 : 80,
+  width: products.some(product => getInterval(product).note) ? 109 : 80,
   describeCell: product => formatInterval(getInterval(product)),
   renderCell: product => (
     <IntervalText interval={getInterval(product)} hasUnit={false} />
