@@ -171,3 +171,24 @@ test('the header stays in view when the table scrolls', async ({
     page.getByRole('button', { name: 'Sort by Efficacy' }),
   ).toBeInViewport();
 });
+
+test('choosing a pest from the dropdown brings its tile into view', async ({
+  page,
+  sharedDeployment,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto(sharedDeployment.url);
+  await selectPest(page, 'Peach', 'insect', 'Japanese beetle');
+  await expect(
+    page.getByRole('radio', { name: 'Japanese beetle' }),
+  ).toBeInViewport({ ratio: 0.9 });
+});
+
+test('a screen reader cannot reach a pest page that is off screen', async ({
+  page,
+  sharedDeployment,
+}) => {
+  await openBrownRot(page, sharedDeployment, 'Summary');
+  await expect(page.getByRole('heading', { name: 'Overview' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Resistance' })).toHaveCount(0);
+});

@@ -30,8 +30,10 @@ const Pager = ({ pageIndex, onPageChange, children }) => {
       scrollEventThrottle={16}
       onScroll={reportSettledPage}
     >
-      {Children.map(children, page => (
-        <View style={[styles.page, { width }]}>{page}</View>
+      {Children.map(children, (page, index) => (
+        <View inert={index !== pageIndex} style={[styles.page, { width }]}>
+          {page}
+        </View>
       ))}
     </ScrollView>
   );

@@ -22,6 +22,17 @@ test('a crop with no insects opens on its diseases', async () => {
   expect(screen.getByRole('tab', { name: 'Diseases' })).toBeSelected();
 });
 
+test('a crop with no pests does not offer its other empty tab', async () => {
+  const crops = [
+    ...createBundle().crops,
+    { id: 'fig', name: 'Fig', sortOrder: 2 },
+  ];
+  await renderApp({ bundle: createBundle({ crops }) });
+  await press(/^Fig,/);
+  expect(screen.getByText('No insects listed')).toBeOnTheScreen();
+  expect(screen.queryByText('Show diseases')).toBeNull();
+});
+
 test('the Insects tab of a crop with none says so', async () => {
   await renderApp({ bundle: createBundle() });
   await press(/^Apple,/);

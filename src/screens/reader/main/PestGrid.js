@@ -7,9 +7,11 @@ import PestSheet from '../../../components/PestSheet';
 import SyncBanner from '../../../components/SyncBanner';
 import SyncRefreshControl from '../../../components/SyncRefreshControl';
 import { KIND_ICONS, PEST_KINDS } from '../../../constants/kinds';
+import { useCatalog } from '../../../hooks/useCatalog';
 import { useGridLayout } from '../../../hooks/useGridLayout';
 import { GAP, createStylesHook } from '../../../theme';
 import PestTile from './PestTile';
+import { useRowScroll } from './useRowScroll';
 
 /** The dropdown and the tiles for the pests of one crop and kind. */
 const PestGrid = ({
@@ -23,8 +25,19 @@ const PestGrid = ({
   const { t } = useTranslation('reader');
   const styles = useStyles();
   const { tileWidth, listProps } = useGridLayout();
+  const { scrollToRow, scrollProps } = useRowScroll(
+    Math.ceil(pests.length / listProps.numColumns),
+  );
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const otherKind = PEST_KINDS.find(value => value !== kind);
+  const hasOtherKind =
+    useCatalog().getPestsOfKind(crop.id, otherKind).length > 0;
+
+  const revealPest = pestId => {
+    onSelectPest(pestId);
+    const index = pests.findIndex(pest => pest.id === pestId);
+    scrollToRow(Math.floor(index / listProps.numColumns));
+  };
 
   const header = (
     <View style={styles.header}>
@@ -46,6 +59,7 @@ const PestGrid = ({
       <FlatList
         key={listProps.numColumns}
         {...listProps}
+        {...scrollProps}
         data={pests}
         initialNumToRender={4}
         renderItem={({ item: pest }) => (
@@ -64,7 +78,7 @@ const PestGrid = ({
             title={t(`main.empty.${kind}`)}
             message={t('main.empty.message', { crop: crop.name })}
             actionLabel={t(`main.show.${otherKind}`)}
-            onAction={() => onSelectKind(otherKind)}
+            onAction={hasOtherKind ? () => onSelectKind(otherKind) : undefined}
           />
         }
       />
@@ -73,7 +87,7 @@ const PestGrid = ({
           cropId={crop.id}
           kind={kind}
           value={selectedPest?.id}
-          onSelect={onSelectPest}
+          onSelect={revealPest}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

@@ -54,7 +54,12 @@ const PestDetailScreen = ({ route }) => {
       </Header>
       <Pager pageIndex={pageIndex} onPageChange={setPageIndex}>
         {PAGES.map(({ name, Page }, index) => (
-          <View key={name} collapsable={false} style={styles.page}>
+          <View
+            key={name}
+            aria-hidden={index !== pageIndex}
+            collapsable={false}
+            style={styles.page}
+          >
             <Page
               pest={pest}
               content={content}
