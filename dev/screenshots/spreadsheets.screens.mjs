@@ -7,6 +7,11 @@ import {
 } from '../../test/browser/support/spreadsheets.mjs';
 import { test } from './fixtures.mjs';
 
+const WIDE_CSV = `Fungicide,Rate/A,PHI,Brown rot,Bacterial spot of leaves and fruit
+Captan 80 WDG,2.5-5 lb,0,3,1
+Example 4 SC,4-6 fl oz,7,4,2
+`;
+
 const getText = (t, key, values) => t(`editor:spreadsheets.${key}`, values);
 
 const waitForStep = (page, t, step) =>
@@ -29,7 +34,14 @@ test('import', async ({ page, t, capture }) => {
   await page.getByText(getText(t, 'file.failed')).waitFor();
   await capture('import-refused');
 
-  await chooseCsv(page, getText(t, 'file.chooseAnother'), UPDATE_CSV);
+  await chooseCsv(page, getText(t, 'file.chooseAnother'), WIDE_CSV);
+  await page
+    .getByText(getText(t, 'ratings.scaleHint'))
+    .scrollIntoViewIfNeeded();
+  await capture('import-wide');
+
+  await chooseCsv(page, getText(t, 'source.changeFile'), UPDATE_CSV);
+  await page.getByText('F · REI').waitFor();
   await selectOption(page, getText(t, 'fields.crop'), 'Peach');
   await capture('import-choices');
   await selectOption(page, getText(t, 'fields.pest'), 'Brown rot');
@@ -50,6 +62,22 @@ test('import', async ({ page, t, capture }) => {
   await page.getByRole('button').last().click();
   await waitForStep(page, t, 'done');
   await capture('import-done');
+});
+
+test('slow and offline import', async ({ page, t, capture }) => {
+  await pressButton(page, t('editor:home.import'));
+  await page.route('**/imports/layout', () => {});
+  const requestEvent = page.waitForRequest('**/imports/layout');
+  await chooseCsv(page, getText(t, 'file.choose'), UPDATE_CSV);
+  await requestEvent;
+  await capture('import-reading');
+
+  await pressButton(page, t('common:actions.back'));
+  await pressButton(page, t('editor:home.import'));
+  await page.context().setOffline(true);
+  await chooseCsv(page, getText(t, 'file.choose'), UPDATE_CSV);
+  await page.getByRole('button', { name: t('common:actions.retry') }).waitFor();
+  await capture('import-offline');
 });
 
 test('export', async ({ page, t, capture }) => {

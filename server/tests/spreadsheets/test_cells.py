@@ -123,3 +123,8 @@ def test_refuses_a_possible_thousands_separator_in_a_semicolon_file():
     content = "Product;Rate\nAlpha;1,500 lb\n"
     result = import_file(content, crop="Peach", pest="Scab", kind="disease")
     assert result.error_codes == ["ambiguous_number"]
+
+
+def test_reads_a_group_code_with_a_numbered_subgroup():
+    result = import_records({"Ingredient": "Alphazole", "Group": "11B2"})
+    assert result.tables["activeIngredients"][0]["groupCode"] == "11B2"

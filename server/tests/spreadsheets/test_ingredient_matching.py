@@ -32,6 +32,12 @@ def test_keeps_a_rated_mixture_whole_so_that_its_rating_is_stored():
     assert result.get_ratings() == parts.get_ratings() | {("Brown rot", "alphazole & betamide"): 1}
 
 
+def test_keeps_a_mixture_whole_on_its_unrated_rows_too():
+    records = MIXTURE | {"Pest": "Scab"}, MIXTURE | {"Efficacy": "1"}
+    result = import_records(*records, tables=import_parts().tables)
+    assert (result.errors, get_ingredient_names(result)) == ([], ["alphazole & betamide"])
+
+
 def test_gives_the_rating_of_a_stored_mixture_to_none_of_its_parts():
     stored = import_records(MIXTURE, tables=import_parts().tables)
     result = import_records(MIXTURE | {"Efficacy": "4"}, tables=stored.tables)

@@ -27,13 +27,20 @@ def get_mixture_key(name: str) -> tuple[str, ...]:
 
 
 class IngredientMatcher:
-    def __init__(self, context: MatchContext) -> None:
+    def __init__(self, context: MatchContext, entries: list[Entry]) -> None:
         self._context = context
         self._catalog = context.catalog
         ingredients = self._catalog.tables["activeIngredients"]
         self._index = NameIndex(ingredients)
         self._mixtures = group_by(ingredients, lambda row: get_mixture_key(row["name"]))
         self._product_index = NameIndex(self._catalog.tables["tradeProducts"])
+        # The rating or EIQ of a mixture fits none of its parts, so it needs a row of its own.
+        self._measured_keys = {
+            get_mixture_key(entry.values["ingredient"])
+            for entry in entries
+            if "ingredient" in entry.values
+            and (entry.pest_ratings or entry.values.keys() & {"efficacy", "fieldEIQ"})
+        }
 
     def _is_used_for(self, ingredient: Row, scheme: Scheme | None) -> bool:
         catalog = self._catalog
@@ -65,8 +72,7 @@ class IngredientMatcher:
         codes = {code for row in parts for code in split_group_code(row.get("groupCode"))}
         group = entry.values.get("group")
         has_same_groups = group is None or codes == set(split_group_code(group.code))
-        # The rating or EIQ of a mixture fits none of its parts, so it needs a row of its own.
-        has_measures = entry.pest_ratings or entry.values.keys() & {"efficacy", "fieldEIQ"}
+        has_measures = get_mixture_key(entry.values["ingredient"]) in self._measured_keys
         is_divisible = not has_measures or all(row in linked for row in parts)
         return parts if len(names) > 1 and all(found) and has_same_groups and is_divisible else []
 

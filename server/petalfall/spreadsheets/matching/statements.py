@@ -57,7 +57,7 @@ class RowMatcher:
         self._layout = layout
         self._default_kind = layout.options.kind or layout.suggested_kind
         self._pest_matcher = PestMatcher(context, entries, self._default_kind)
-        self._ingredient_matcher = IngredientMatcher(context)
+        self._ingredient_matcher = IngredientMatcher(context, entries)
         self._noted_values: set[tuple[str, str]] = set()
         self.problems: list[Problem] = []
         self._crop_entries = []

@@ -40,13 +40,14 @@ NOT_LABELED = re.compile(
 )
 
 HEADER_RATE_UNIT = re.compile(rf"\b(?:{RATE_UNITS})\b|%", re.IGNORECASE)
-ACTIVE_INGREDIENT = re.compile(r"\b(a\.?i\b\.?|active ingredient)", re.IGNORECASE)
+ACTIVE_INGREDIENT = re.compile(r"(?<!not )\b(a\.?i\b\.?|active ingredient)", re.IGNORECASE)
 HEADER_RATE_BASIS = re.compile(
     r"(?:/|\bper\b) ?((?:[\d,]+ ?)?(?:gal\w*|ha|hectare|l|liters?|sq\.? ?ft|trees?|vines?))\b",
     re.IGNORECASE,
 )
+AMOUNT_END = re.compile(rf" \(| ai\b|{HEADER_RATE_BASIS.pattern}")
 GROUP_SEPARATORS = re.compile(r"[+,/;&]| AND ")
-GROUP_CODE = re.compile(r"\d{1,2}[A-Z]?|(M|P|U|BM)\d{0,2}|NC|UN[A-Z]?")
+GROUP_CODE = re.compile(r"\d{1,2}([A-Z]\d?)?|(M|P|U|BM)\d{0,2}|NC|UN[A-Z]?")
 GROUP_WORDS = re.compile(r"\b(FRAC|IRAC|GROUPS?|CODES?)(?![A-Z])|[():]")
 NO_GROUP_TEXTS = UNKNOWN_TEXTS | {"NONE", "UNKNOWN"}
 
@@ -145,6 +146,12 @@ def parse_amount(text: str, header: str, style: DecimalStyle) -> str:
     if basis and not re.search(r"%|\bper\b|[a-z.] ?/", text, re.IGNORECASE):
         text = f"{text}/{basis[1]}"
     return text
+
+
+def insert_unit(rate: str, unit: str) -> str:
+    """Put `unit` after a bare amount and before its basis or footnote: "6/100 gal"."""
+    amount = AMOUNT_END.split(rate, maxsplit=1)[0]
+    return f"{amount} {unit}{rate.removeprefix(amount)}" if is_bare_amount(amount) else rate
 
 
 def is_bare_amount(text: str) -> bool:

@@ -61,8 +61,8 @@ def combine_companion_cells(values: Values) -> None:
         if note := values.pop(note_field, None):
             values[field] = add_notes(values.get(field, Interval(None, None)), [note])
     unit = values.pop("rateUnit", None)
-    if unit and "rateText" in values and cells.is_bare_amount(values["rateText"]):
-        values["rateText"] += f" {unit}"
+    if unit and "rateText" in values:
+        values["rateText"] = cells.insert_unit(values["rateText"], unit)
     # A rate holds for one formulation only.
     formulation, name = values.pop("formulation", None), values.get("product")
     if formulation and name and not get_name_key(name).endswith(get_name_key(formulation)):

@@ -87,7 +87,8 @@ GENERIC_PRODUCT = re.compile(
 FILLER_WORDS = re.compile(
     rf"\b(\d+|s|a|ac|acre|per|in|of|on|for|to|vs|against|the|and|names?|codes?|groups?|no|number"
     r"|probable|relative|min|minimum|label|labeled|required|new|current|value|wait|time|period"
-    rf"|interval|{HOUR_UNITS}|{DAY_UNITS}|{WEEK_UNITS}|{RATE_UNITS})\b"
+    r"|waiting|interval|after|last|application|wps"
+    rf"|{HOUR_UNITS}|{DAY_UNITS}|{WEEK_UNITS}|{RATE_UNITS})\b"
 )
 FOOTNOTE_SUFFIX = re.compile(rf"[{FOOTNOTE_MARKS}]|(?<=[A-Za-z])\d\b")
 
