@@ -10,6 +10,7 @@ import {
 import { SAMPLE_CATALOG_DIRECTORY } from '../paths.mjs';
 import { test as screenshotTest } from './fixtures.mjs';
 
+const FORM_BACKUP_WAIT_MS = 2000;
 const SAMPLE_PHOTO_PATH = `${SAMPLE_CATALOG_DIRECTORY}/media/peach-japanese-beetle-1.jpg`;
 
 const test = screenshotTest.extend({
@@ -96,6 +97,26 @@ test('empty catalog', async ({
   await pressButton(page, t('actions.done'));
   await pressButton(page, t('actions.save'));
   await capture('editor-crop-needs-overview');
+});
+
+test('interrupted form', async ({
+  page,
+  t,
+  sharedDeployment,
+  openEditor,
+  press,
+  capture,
+}) => {
+  await openEditor(sharedDeployment);
+  await press('lists.crops.add');
+  await getTextBox(page, t('editor:fields.name')).fill('Muscadine grape');
+  await page.waitForTimeout(FORM_BACKUP_WAIT_MS);
+  await page.reload();
+  await pressButton(page, t('reader:settings.title'));
+  await pressButton(page, /^Editor/);
+  await capture('editor-home-interrupted-form');
+  await press('forms.backup.resume');
+  await capture('editor-crop-form-recovered');
 });
 
 test('lists', async ({

@@ -1,5 +1,5 @@
 import i18next from 'i18next';
-import { getExcerpts } from '../../domain/diff/excerpts';
+import { ELLIPSIS, getExcerpts } from '../../domain/diff/excerpts';
 import { needsLabelCheck } from '../../domain/diff/safety';
 import { PEST_TEXT_FIELDS } from '../../domain/editing/pests';
 import { formatInterval, formatRating } from '../../i18n/format';
@@ -83,8 +83,8 @@ export const formatDetail = (detail, isForReader) => {
   if (type === 'count') {
     return { label: t(`counts.${field}`, { count: detail.count }) };
   }
-  if (type === 'namesake') {
-    return { label: t(`namesakes.${field}`) };
+  if (type === 'namesake' || type === 'omission') {
+    return { label: t(`${type}s.${field}`) };
   }
   if (type === 'links') {
     return { label: t(`links.${field}`, { names: formatNames(detail.names) }) };
@@ -97,6 +97,11 @@ export const formatDetail = (detail, isForReader) => {
     return { label: t(`fieldActions.${getFieldAction(detail)}`, values) };
   }
   const { label, before, after } = formatValues(detail);
+  if (before === ELLIPSIS || after === ELLIPSIS) {
+    return before === ELLIPSIS
+      ? { label: t('textAdded', { field: label }), after }
+      : { label: t('textRemoved', { field: label }), after: before };
+  }
   return detail.isNew
     ? { label, after }
     : { label, before, after, remark: formatRemark(detail, isForReader) };

@@ -101,7 +101,7 @@ const getNewRowDetails = ({ table, after }, comparison) =>
         after,
         comparison.getCropName,
         FIELDS_OF_NEW_ROW[table] ?? [],
-      );
+      ).filter(detail => detail.after !== null || detail.field === 'rating');
 
 const getRemovalDetails = ({ table }, changes, comparison) => {
   const countRows = (field, countedTable) =>
@@ -127,6 +127,16 @@ const getRemovalDetails = ({ table }, changes, comparison) => {
       ];
   }
 };
+
+const getOmissionDetails = ({ table, key }, { after }) =>
+  table === 'tradeProducts'
+    ? Object.entries({
+        ingredients: after.getProductIngredients(key),
+        targets: after.getProductPests(key),
+      })
+        .filter(([, rows]) => rows.length === 0)
+        .map(([field]) => ({ type: 'omission', field }))
+    : [];
 
 const getNamesakeDetails = ({ table, before, after }, comparison) =>
   before?.name !== after.name && findNamesake(comparison.after, table, after)
@@ -176,5 +186,6 @@ export const getChangeDetails = (subject, mainChange, changes, comparison) => {
       : getUpdateDetails(subject, changes, comparison)),
     ...getImageDetails(changes),
     ...getLinkDetails(changes, comparison),
+    ...getOmissionDetails(subject, comparison),
   ];
 };

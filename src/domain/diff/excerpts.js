@@ -1,3 +1,5 @@
+export const ELLIPSIS = '…';
+
 const splitSentences = text =>
   (text ?? '')
     .split(/(?<=[.!?])\s+|\n/)
@@ -6,8 +8,11 @@ const splitSentences = text =>
 
 const joinExcerpt = (sentences, isShown) =>
   sentences
-    .map(sentence => (isShown(sentence) ? sentence : '…'))
-    .filter((part, index, parts) => part !== '…' || parts[index - 1] !== '…')
+    .map(sentence => (isShown(sentence) ? sentence : ELLIPSIS))
+    .filter(
+      (part, index, parts) =>
+        part !== ELLIPSIS || parts[index - 1] !== ELLIPSIS,
+    )
     .join(' ') || null;
 
 /**

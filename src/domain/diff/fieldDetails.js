@@ -6,7 +6,7 @@ import { getIntervalTrend } from './safety';
  * One line of a change's description.
  *
  * @typedef {object} Detail
- * @property {'field'|'interval'|'links'|'count'|'namesake'} type
+ * @property {'field'|'interval'|'links'|'count'|'namesake'|'omission'} type
  * @property {string} field
  * @property {*} [before] The old value, for `field` and `interval`.
  * @property {*} [after] The new value, for `field` and `interval`.

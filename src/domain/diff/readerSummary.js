@@ -9,6 +9,7 @@ import { mayLengthenWait, needsLabelCheck } from './safety';
 
 // Details that are no news to growers.
 const EDITOR_ONLY_FIELDS = ['sortOrder', 'taxonKey', 'caption', 'credit'];
+const EDITOR_ONLY_TYPES = ['namesake', 'omission'];
 
 /**
  * Adds an update to `seenRows`, the edits that turn the current bundle back into
@@ -47,7 +48,7 @@ const toReaderChange = group => ({
   title: group.title.slice(0, group.title.length - group.cropIds.length),
   details: group.details.filter(
     ({ type, field }) =>
-      type !== 'namesake' && !EDITOR_ONLY_FIELDS.includes(field),
+      !EDITOR_ONLY_TYPES.includes(type) && !EDITOR_ONLY_FIELDS.includes(field),
   ),
   isUrgent: group.details.some(mayLengthenWait) || isProductWithdrawn(group),
 });

@@ -13,15 +13,16 @@ import { getMediaField, getRowMediaKey } from './mediaKeys';
  * @property {{ code: string }} error
  */
 
+const GALLERY_OVERFLOW = {
+  field: 'images',
+  error: { code: 'tooManyImages', max: MAX_GALLERY_IMAGES },
+};
+
 const getRowBlockers = (table, row) =>
   Object.entries(validateRow(table, row)).map(([field, error]) => ({
     table,
     row,
-    field,
-    error:
-      field === 'position'
-        ? { code: 'tooManyImages', max: MAX_GALLERY_IMAGES }
-        : error,
+    ...(field === 'position' ? GALLERY_OVERFLOW : { field, error }),
   }));
 
 const getMissingContentBlockers = catalog =>

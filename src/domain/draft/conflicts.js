@@ -1,5 +1,6 @@
 import { createCatalog } from '../catalog';
 import { findRow } from '../diff/edits';
+import { getBlockingProducts } from '../editing/deletions';
 import { buildDraftBundle } from './draft';
 import { getRestorationEdits } from './context';
 import { applyEditsToDraft, mergeIntoDraft } from './editDraft';
@@ -7,9 +8,9 @@ import { copyFields } from './mergeRow';
 import { getRemovalEdits } from './references';
 
 /** Returns the products that keep the editor from deleting the conflict's row. */
-export const getBlockingProducts = ({ type, table, key }, bundle) =>
+export const getProductsBlockingConflict = ({ type, table, key }, bundle) =>
   type === 'deleteOfEdited' && table === 'activeIngredients'
-    ? createCatalog(bundle).getIngredientProducts(key)
+    ? getBlockingProducts(createCatalog(bundle), key)
     : [];
 
 /** Resolves `conflict` by dropping the editor's held edit. */
@@ -32,7 +33,7 @@ const restoreHeldRows = (draft, published, { changes, context }) => {
 export const applyHeldEdit = (draft, published, conflict) => {
   const { type, table, key, fields, changes } = conflict;
   const bundle = buildDraftBundle(published, draft.changesByTable);
-  if (getBlockingProducts(conflict, bundle).length > 0) {
+  if (getProductsBlockingConflict(conflict, bundle).length > 0) {
     return draft;
   }
   const resolvedDraft = discardHeldEdit(draft, conflict);

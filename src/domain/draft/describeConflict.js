@@ -3,7 +3,7 @@ import { createComparison } from '../diff/comparison';
 import { findRow } from '../diff/edits';
 import { getFieldDetails } from '../diff/fieldDetails';
 import { getRowTitle } from '../diff/subjects';
-import { getBlockingProducts } from './conflicts';
+import { getProductsBlockingConflict } from './conflicts';
 
 /**
  * Returns what the editor needs to choose a side of `conflict` in `bundle`.
@@ -53,6 +53,6 @@ export const describeConflict = (conflict, bundle) => {
       type === 'deleteOfEdited'
         ? getFieldDetails(before, currentRow, getCropName)
         : [],
-    blockingProducts: getBlockingProducts(conflict, bundle),
+    blockingProducts: getProductsBlockingConflict(conflict, bundle),
   };
 };

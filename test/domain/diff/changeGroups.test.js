@@ -9,7 +9,7 @@ import { diffBundles } from '../../../src/domain/diff/rowChanges';
 import { getRemovalEdits } from '../../../src/domain/draft/references';
 import { undoChanges } from '../../../src/domain/draft/undo';
 import { readProduct, saveProduct } from '../../../src/domain/editing/products';
-import { createBundle } from '../../fixtures/bundle';
+import { createBundle, createProduct } from '../../fixtures/bundle';
 import {
   createDraft,
   createImageEdit,
@@ -153,6 +153,15 @@ test('a change to one of two rows of one name says which pests it is for', () =>
     { field: 'rei' },
     { field: 'targets', names: ['Peach scab'] },
   ]);
+});
+
+test('a new product says that it has no ingredient and no pest', () => {
+  const [group] = getGroups([
+    putRow('tradeProducts', createProduct({ id: 'new', name: 'New' })),
+  ]);
+  expect(group.details.filter(({ type }) => type === 'omission')).toMatchObject(
+    [{ field: 'ingredients' }, { field: 'targets' }],
+  );
 });
 
 test('a changed caption shows its old and new text', () => {

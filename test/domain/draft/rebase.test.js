@@ -4,7 +4,7 @@ import { getPublishBlockers } from '../../../src/domain/draft/blockers';
 import {
   applyHeldEdit,
   discardHeldEdit,
-  getBlockingProducts,
+  getProductsBlockingConflict,
 } from '../../../src/domain/draft/conflicts';
 import { getDraftChanges } from '../../../src/domain/draft/draft';
 import { applyEditsToDraft } from '../../../src/domain/draft/editDraft';
@@ -140,9 +140,9 @@ test("an ingredient that a colleague's product now contains stays", () => {
     ],
     [putRow('productIngredients', link)],
   );
-  expect(getBlockingProducts(draft.conflicts[0], catalog.bundle)).toMatchObject(
-    [{ name: 'Captan 4L' }],
-  );
+  expect(
+    getProductsBlockingConflict(draft.conflicts[0], catalog.bundle),
+  ).toMatchObject([{ name: 'Captan 4L' }]);
   expect(keepMine().getIngredient('phosmet')).toBeDefined();
 });
 

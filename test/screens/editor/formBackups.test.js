@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { applyEdits } from '../../../src/domain/diff/edits';
 import { getRemovalEdits } from '../../../src/domain/draft/references';
 import { listDraftMediaKeys } from '../../../src/services/draftMedia';
@@ -6,6 +7,7 @@ import { createFakeDevice } from '../../fakes/device';
 import { createBundle } from '../../fixtures/bundle';
 import { patchProduct } from '../../fixtures/draftActions';
 import { createJpegBytes } from '../../fixtures/mediaBytes';
+import storedBackups from '../../fixtures/stored/formBackups-1.json';
 import {
   createPickedFile,
   enterEditor,
@@ -16,7 +18,7 @@ import {
   typeText,
 } from '../../support/editorApp';
 import { launchApp, press } from '../../support/renderApp';
-import { storeBundle } from '../../support/store';
+import { storeBundle, storeState } from '../../support/store';
 
 const bundle = createBundle();
 const OVERVIEW = 'Bores into the trunk.';
@@ -26,6 +28,10 @@ let device, expectStoredDraft;
 beforeEach(async () => {
   device = createFakeDevice({ isOnline: false });
   ({ expectStoredDraft } = await renderEditor({ device }));
+});
+
+afterEach(() => {
+  AppState.currentState = 'active';
 });
 
 const waitUntilStored = text =>
@@ -82,6 +88,25 @@ describe('a new pest that is not saved', () => {
     await waitUntilStored('"backups":[]');
     expect(screen.queryByRole('button', { name: 'Continue' })).toBeNull();
   });
+});
+
+test('input is stored at once when the app goes to the background', async () => {
+  await press('Add crop');
+  await screen.findByLabelText('Name');
+  await act(async () => {
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Fig');
+    AppState.currentState = 'background';
+    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener());
+  });
+  expect(device.storage.rows.get('formBackups:0')).toContain('Fig');
+});
+
+test('a backup stored in format 1 opens', async () => {
+  await storeState(device, 'formBackups', storedBackups.state);
+  device.storage.rows.set('formBackups:0', JSON.stringify(storedBackups));
+  await relaunchEditor();
+  await press('Continue');
+  expect(await screen.findByDisplayValue('Peaches')).toBeOnTheScreen();
 });
 
 describe('a rate that is not saved', () => {
