@@ -18,7 +18,7 @@ const Dialog = ({ tone, icon, title, message, items, actions, onAnswer }) => {
       containerStyle={styles.container}
       panelStyle={[styles.panel, isShort && styles.widePanel]}
     >
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
         {!isShort && (
           <View style={styles.icon}>
             <IconTile icon={icon} tone={tone} size={60} isRound />
