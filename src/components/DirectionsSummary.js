@@ -30,6 +30,9 @@ const DirectionsSummary = ({ product }) => {
   const isLargeText = useIsLargeText();
   const harvestInterval = getHarvestInterval(product);
   const rei = getRei(product);
+  // "Harvest after: Until shuck split" would read as leave to harvest at that stage.
+  const isGrowthStage =
+    harvestInterval.amount === null && harvestInterval.note !== null;
   const hasLongText = [product.rateText, harvestInterval.note, rei.note].some(
     text => text?.length > MAX_COLUMN_TEXT_LENGTH,
   );
@@ -40,7 +43,10 @@ const DirectionsSummary = ({ product }) => {
       <Direction label={t('finder.directions.rate')} isColumn={isColumn}>
         <AppText variant="label">{formatLabelText(product.rateText)}</AppText>
       </Direction>
-      <Direction label={t('finder.directions.harvest')} isColumn={isColumn}>
+      <Direction
+        label={t(isGrowthStage ? 'product.phi' : 'finder.directions.harvest')}
+        isColumn={isColumn}
+      >
         <IntervalText interval={harvestInterval} />
         {harvestInterval.amount !== null && !isIntervalCertain(rei) && (
           <AppText variant="badge" color="warning">

@@ -212,3 +212,15 @@ test('a pest with no products says so', async () => {
   await openFinder({ bundle: createBundle({ productTargets: [] }) });
   expect(screen.getByText('No registered products listed')).toBeOnTheScreen();
 });
+
+test('a growth-stage PHI is not worded as a time to harvest', async () => {
+  await openFinder({
+    bundle: createBundleWithFirstProduct({
+      phiDays: null,
+      phiNote: 'Until shuck split',
+    }),
+  });
+  await press(/^Check the label/, 'tab');
+
+  expect(getCard(0)).toHaveTextContent(/Pre-harvest \(PHI\)Until shuck split/);
+});
