@@ -9,6 +9,7 @@ import {
 } from '../../../domain/validation/formInput';
 import { useDialog } from '../../../hooks/useDialog';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useFormBackup } from '../../../hooks/useFormBackup';
 import { useToast } from '../../../hooks/useToast';
 import {
   applyDraftEdits,
@@ -19,7 +20,6 @@ import {
   releaseFormBackup,
 } from '../../../store/formBackups';
 import { createFormSession } from './formSession';
-import { useFormBackup } from './useFormBackup';
 
 /**
  * The state of the form for one row of `table`. `readValues(catalog, id)` fills
@@ -88,7 +88,7 @@ export const useEditorForm = options => {
   // An unchanged form is left without the guard, possibly before its next backup.
   useEffect(() => {
     if (!hasUnsavedInput) {
-      dispatch(releaseFormBackup(backupId));
+      dispatch(releaseFormBackup(backupId, 'draft'));
     }
   }, [backupId, dispatch, hasUnsavedInput]);
 
@@ -102,7 +102,7 @@ export const useEditorForm = options => {
   const close = () => {
     isClosed.current = true;
     stopBackup();
-    dispatch(releaseFormBackup(backupId));
+    dispatch(releaseFormBackup(backupId, 'draft'));
     allowRemoval();
     navigation.goBack();
   };

@@ -10,6 +10,7 @@ import { useCatalog, useIsPreview } from '../../../hooks/useCatalog';
 import { useGridLayout } from '../../../hooks/useGridLayout';
 import { cropOpened, selectLastCropId } from '../../../store/preferences';
 import { GAP } from '../../../theme';
+import InterruptedSprays from '../sprayLog/InterruptedSprays';
 import WhatChangedCard from '../whatChanged/WhatChangedCard';
 import CropCard from './CropCard';
 import NoContentState from './NoContentState';
@@ -80,6 +81,7 @@ const CropPickerScreen = ({ navigation }) => {
         ListHeaderComponent={
           hasPublishedCrops ? (
             <View>
+              <InterruptedSprays style={styles.notice} />
               <SyncBanner style={styles.notice} />
               <WhatChangedCard style={styles.notice} />
             </View>

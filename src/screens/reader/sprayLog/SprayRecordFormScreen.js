@@ -1,5 +1,5 @@
-import { useRef, useState } from 'react';
-import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { useRef } from 'react';
+import { FormProvider, useWatch } from 'react-hook-form';
 import { useSelector, useStore } from 'react-redux';
 import BottomBar from '../../../components/BottomBar';
 import Button from '../../../components/Button';
@@ -8,15 +8,14 @@ import Header from '../../../components/Header';
 import IconButton from '../../../components/IconButton';
 import Screen from '../../../components/Screen';
 import ScreenScrollView from '../../../components/ScreenScrollView';
-import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useToast } from '../../../hooks/useToast';
 import { selectPublishedCatalog } from '../../../store/bundle';
 import { selectCropBlocks, selectRecord } from '../../../store/sprayLog';
 import BlockSection from './form/BlockSection';
 import DetailsSection from './form/DetailsSection';
-import { getInitialForm } from './form/initialValues';
 import ProductSection from './form/ProductSection';
 import TimesSection from './form/TimesSection';
+import { useRecordForm } from './form/useRecordForm';
 import { useSaveRecord } from './form/useSaveRecord';
 import { useLogDeletion } from './useLogDeletion';
 import { useSprayLogText } from './useSprayLogText';
@@ -32,14 +31,12 @@ const SprayRecordFormScreen = ({ navigation, route }) => {
   const store = useStore();
   const showToast = useToast();
   const scrollRef = useRef(null);
-  const [{ record, block, values }] = useState(() =>
-    getInitialForm(store.getState(), route.params),
+  const { form, recordId, record, block, closeForm } = useRecordForm(
+    route.params,
   );
-  const form = useForm({ defaultValues: values });
   const cropId = useWatch({ control: form.control, name: 'cropId' });
   const cropName = useSelector(state => selectCropName(state, cropId));
-  const allowRemoval = useDiscardGuard(form.formState.isDirty);
-  const saveRecord = useSaveRecord(record?.id);
+  const saveRecord = useSaveRecord(recordId);
   const { deleteRecord } = useLogDeletion();
 
   const saveAndLeave = async submittedValues => {
@@ -47,7 +44,7 @@ const SprayRecordFormScreen = ({ navigation, route }) => {
     if (!savedRecord) {
       return;
     }
-    allowRemoval();
+    closeForm();
     if (record) {
       navigation.goBack();
     } else {
@@ -64,7 +61,7 @@ const SprayRecordFormScreen = ({ navigation, route }) => {
   };
 
   const deleteAndLeave = () => {
-    allowRemoval();
+    closeForm();
     navigation.goBack();
     deleteRecord(selectRecord(store.getState(), record.id) ?? record, block);
   };

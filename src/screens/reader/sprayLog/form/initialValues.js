@@ -1,8 +1,11 @@
+import { nanoid } from '@reduxjs/toolkit';
 import {
+  NEW_BLOCK_ID,
   getNewRecordValues,
   getRecordValues,
 } from '../../../../domain/sprayLog/recordForm';
 import { selectPublishedCatalog } from '../../../../store/bundle';
+import { selectInterruptedSprays } from '../../../../store/formBackups';
 import { selectLastCropId } from '../../../../store/preferences';
 import {
   selectBlock,
@@ -34,19 +37,10 @@ const findCropId = (state, { productId, pestIds, blockId }) => {
   );
 };
 
-/**
- * Returns the form's `{ values, record?, block? }` for the route's params.
- * `values.cropId` is undefined if there is no crop to record a spray on.
- */
-export const getInitialForm = (state, params = {}) => {
-  const record = selectRecord(state, params.recordId);
-  if (record) {
-    const block = selectBlock(state, record.blockId);
-    return { record, block, values: getRecordValues(record, block) };
-  }
+const getNewValues = (state, params) => {
   const { productId, blockId, pestId, pestIds = [pestId] } = params;
   const cropId = findCropId(state, { productId, pestIds, blockId });
-  const values = getNewRecordValues({
+  return getNewRecordValues({
     catalog: selectPublishedCatalog(state),
     cropId,
     cropBlocks: selectCropBlocks(state, cropId),
@@ -56,5 +50,33 @@ export const getInitialForm = (state, params = {}) => {
     applicator: selectRecords(state)[0]?.applicator ?? '',
     now: Date.now(),
   });
-  return { values };
+};
+
+// The chosen block may have been deleted since the input was stored.
+const getRecoveredValues = (state, { inputs }) =>
+  inputs.blockId === null || selectBlock(state, inputs.blockId)
+    ? inputs
+    : { ...inputs, blockId: NEW_BLOCK_ID };
+
+/**
+ * Returns `{ recordId, record?, block?, initialValues, recoveredValues? }` for
+ * the route's params. `recoveredValues` is the input of a form that was open when
+ * the app was killed. `cropId` is undefined if there is no crop to record on.
+ */
+export const getInitialForm = (state, params = {}) => {
+  const recordId = params.recordId ?? nanoid();
+  const record = selectRecord(state, recordId);
+  const block = selectBlock(state, record?.blockId);
+  const backup = selectInterruptedSprays(state).find(
+    ({ id }) => id === recordId,
+  );
+  return {
+    recordId,
+    record,
+    block,
+    initialValues: record
+      ? getRecordValues(record, block)
+      : getNewValues(state, params),
+    recoveredValues: backup && getRecoveredValues(state, backup),
+  };
 };

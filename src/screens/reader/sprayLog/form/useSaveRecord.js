@@ -37,10 +37,7 @@ export const useSaveRecord = recordId => {
   const { confirm } = useDialog();
   const showToast = useToast();
   // Fixed ids make a repeated submit replace the entries, not add them again.
-  const [ids] = useState(() => ({
-    record: recordId ?? nanoid(),
-    newBlock: nanoid(),
-  }));
+  const [newBlockId] = useState(() => nanoid());
 
   const getWarnings = record =>
     getRecordWarnings(
@@ -67,9 +64,9 @@ export const useSaveRecord = recordId => {
   return async (values, cropName) => {
     const updatedAt = new Date().toISOString();
     const isNewBlock = values.blockId === NEW_BLOCK_ID;
-    const blockId = isNewBlock ? ids.newBlock : values.blockId;
+    const blockId = isNewBlock ? newBlockId : values.blockId;
     const record = {
-      id: ids.record,
+      id: recordId,
       blockId,
       ...toRecordFields(values),
       updatedAt,

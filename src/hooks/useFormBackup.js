@@ -1,9 +1,9 @@
 import isDeepEqual from 'fast-deep-equal';
 import { useCallback, useEffect, useRef } from 'react';
 import { useDispatch } from 'react-redux';
-import { useIsForeground } from '../../../hooks/useIsForeground';
-import { formBackedUp, formBackupRemoved } from '../../../store/formBackups';
-import { flushStorage } from '../../../store/persistence';
+import { formBackedUp, formBackupRemoved } from '../store/formBackups';
+import { flushStorage } from '../store/persistence';
+import { useIsForeground } from './useIsForeground';
 
 const BACKUP_INTERVAL_MS = 500;
 
