@@ -6,7 +6,7 @@ import { getPhi, getRei } from '../domain/intervals';
 import { useCatalog, useIsPreview } from '../hooks/useCatalog';
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useToast } from '../hooks/useToast';
-import { formatLabelText } from '../i18n/format';
+import { formatIngredientDetails, formatLabelText } from '../i18n/format';
 import { GAP, RADII, createStylesHook } from '../theme';
 import AppText from './AppText';
 import Badge from './Badge';
@@ -72,20 +72,14 @@ const Directions = ({ product }) => {
 };
 
 const Ingredients = ({ productId, kind }) => {
-  const { t } = useTranslation('reader');
   const catalog = useCatalog();
   return catalog.getProductIngredients(productId).map(ingredient => {
     const groups = catalog.getIngredientGroups(ingredient, kind);
-    const details = [
-      ...groups.map(group => group.label),
-      typeof ingredient.fieldEIQ === 'number' &&
-        t('product.eiq', { value: ingredient.fieldEIQ }),
-    ];
     return (
       <Fact
         key={ingredient.id}
         label={ingredient.name}
-        detail={details.filter(Boolean).join(' · ') || null}
+        detail={formatIngredientDetails(ingredient, groups) || null}
       >
         <GroupBadges groups={groups} />
       </Fact>

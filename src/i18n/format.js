@@ -59,3 +59,13 @@ export const formatGroups = (groups, hasUnknownGroup = false) =>
       ? [i18next.t('unknownGroup')]
       : []),
   ].join(', ');
+
+/** Formats the names of an ingredient's `groups` and its Field EIQ, where known. */
+export const formatIngredientDetails = ({ fieldEIQ }, groups) =>
+  [
+    ...groups.map(group => group.label),
+    typeof fieldEIQ === 'number' &&
+      i18next.t('reader:product.eiq', { value: roundEiq(fieldEIQ) }),
+  ]
+    .filter(Boolean)
+    .join(' · ');

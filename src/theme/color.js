@@ -23,7 +23,7 @@ export const getReadableTextColor = backgroundHex =>
   getContrastRatio(backgroundHex, WHITE) >= 4.5 ? WHITE : BLACK;
 
 /** Returns `colorHex` at `opacity` over `backgroundHex`, as an opaque color. */
-export const blendColors = (colorHex, backgroundHex, opacity) => {
+const blendColors = (colorHex, backgroundHex, opacity) => {
   const backgroundChannels = parseChannels(backgroundHex);
   const digits = parseChannels(colorHex).map((channel, index) =>
     Math.round(channel * opacity + backgroundChannels[index] * (1 - opacity))

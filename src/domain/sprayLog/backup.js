@@ -4,7 +4,7 @@ import { findNamesake } from './records';
 import { keepRevisions } from './revisions';
 
 const BACKUP_FORMAT = 'petalfall-spray-log';
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 export const createBackup = ({ blocks, records }) =>
   JSON.stringify({

@@ -12,7 +12,7 @@ export const selectBlocks = createSelector(
   blocks => sortByName(blocks),
 );
 
-export const selectBlocksById = createSelector([selectBlocks], blocks =>
+const selectBlocksById = createSelector([selectBlocks], blocks =>
   indexBy(blocks, block => block.id),
 );
 

@@ -16,6 +16,7 @@ import {
 } from '../../../domain/search/listings';
 import { useCatalog } from '../../../hooks/useCatalog';
 import { useContentStyle } from '../../../hooks/useContentStyle';
+import { formatIngredientDetails } from '../../../i18n/format';
 import ListingCard from './ListingCard';
 
 const IngredientSummary = ({ ingredient }) => {
@@ -23,17 +24,12 @@ const IngredientSummary = ({ ingredient }) => {
   const catalog = useCatalog();
   const pests = catalog.getIngredientPests(ingredient.id);
   const groups = getListedGroups(catalog, ingredient, pests);
-  const details = [
-    ...groups.map(group => group.label),
-    typeof ingredient.fieldEIQ === 'number' &&
-      t('product.eiq', { value: ingredient.fieldEIQ }),
-  ];
   return (
     <View style={styles.summary}>
       <WrapRow>
         <GroupBadges groups={groups} />
         <AppText variant="label" style={styles.details}>
-          {details.filter(Boolean).join(' · ')}
+          {formatIngredientDetails(ingredient, groups)}
         </AppText>
       </WrapRow>
       <AppText variant="detail" color="textSecondary">

@@ -11,6 +11,7 @@ import SearchField from '../../../components/SearchField';
 import { useContentStyle } from '../../../hooks/useContentStyle';
 import { formatGroups } from '../../../i18n/format';
 import { selectLastCropId } from '../../../store/preferences';
+import { MAX_BAR_FONT_SCALE } from '../../../theme';
 import SearchExamples from './SearchExamples';
 import SearchResult from './SearchResult';
 import { useSearch } from './useSearch';
@@ -121,7 +122,7 @@ const SearchScreen = ({ navigation, route }) => {
             autoFocus
             placeholder={t('search.placeholder')}
             maxLength={MAX_QUERY_LENGTH}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             value={query}
             onChangeText={setQuery}
             style={styles.field}
