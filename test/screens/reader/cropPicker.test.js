@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakeDevice } from '../../fakes/device';
 import { createBundle } from '../../fixtures/bundle';
 import { launchApp, press, renderApp } from '../../support/renderApp';
@@ -106,8 +106,10 @@ test('shows a failed save until a retry succeeds', async () => {
   await press(/^Peach,/);
   await screen.findByText(/not saved on this phone/);
   device.storage.setMany.mockImplementation(setMany);
-  await act(async () => fireEvent.press(screen.getByText('Retry')));
-  expect(screen.queryByText(/not saved on this phone/)).toBeNull();
+  fireEvent.press(screen.getByText('Retry'));
+  await waitFor(() =>
+    expect(screen.queryByText(/not saved on this phone/)).toBeNull(),
+  );
 });
 
 test('recovers from a rendering error', async () => {
