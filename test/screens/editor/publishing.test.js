@@ -8,6 +8,7 @@ import {
   createImageEdit,
   createPestEdits,
   patchProduct,
+  putRow,
 } from '../../fixtures/draftActions';
 import { expectText, typeText } from '../../support/editorApp';
 import {
@@ -204,4 +205,16 @@ test('a stale save offers a new copy', async () => {
   await press('Save as a new copy');
   await screen.findByRole('button', { name: 'Save to the server' });
   expect(server.drafts.size).toBe(2);
+});
+
+test("a listing under another crop's pest opens the list that can remove it", async () => {
+  await openDraft([
+    putRow('productTargets', { productId: 'phosmet-w', pestId: 'bitter-rot' }),
+  ]);
+  await press('Publish');
+  await press(/Remove it from this pest/);
+  await press('More actions for Phosmet 70 W');
+  expect(
+    await screen.findByRole('button', { name: 'Remove from this pest' }),
+  ).toBeOnTheScreen();
 });
