@@ -15,7 +15,8 @@ const storageSlice = createSlice({
 export const { storageStatusChanged } = storageSlice.actions;
 export const storageReducer = storageSlice.reducer;
 
-export const selectStorageStatuses = state => state.storage;
+export const selectHasWriteFailure = state =>
+  Object.values(state.storage).includes('writeFailed');
 export const selectStorageStatus = (state, key) => state.storage[key] ?? 'ok';
 
 /** Persists `reducer` under `key`. The engine does the serializing. */
@@ -50,4 +51,14 @@ export const retryStorage = key => async (dispatch, getState, services) => {
   } else {
     await dispatch(flushStorage(key));
   }
+};
+
+/** Repeats every write that has failed, including one that was still running. */
+export const retryFailedWrites = () => async (dispatch, getState, services) => {
+  await services.persistor.flush();
+  await Promise.all(
+    Object.entries(getState().storage)
+      .filter(([, status]) => status === 'writeFailed')
+      .map(([key]) => dispatch(retryStorage(key))),
+  );
 };
