@@ -26,6 +26,7 @@ const Pager = ({ pageIndex, onPageChange, children }) => {
       ref={scrollViewRef}
       horizontal
       pagingEnabled
+      tabIndex={0}
       showsHorizontalScrollIndicator={false}
       scrollEventThrottle={16}
       onScroll={reportSettledPage}
