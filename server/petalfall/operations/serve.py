@@ -14,6 +14,7 @@ from petalfall.config import Settings
 from petalfall.main import create_app
 from petalfall.operations.lock import lock_storage
 
+COLLECTION_THRESHOLD = 20_000
 CONNECTION_BACKLOG = 2048
 OPEN_FILE_LIMIT = 65_536
 
@@ -30,6 +31,8 @@ def shorten_interpreter_pauses() -> None:
     """Keep readers' latency low while a worker thread validates a bundle."""
     # A full garbage collection would otherwise scan every imported module, for about 100 ms.
     gc.freeze()
+    # At the default of 700 allocations, collections rescan a large bundle as it is parsed.
+    gc.set_threshold(COLLECTION_THRESHOLD)
     # The event loop waits this long for the GIL after each system call. The default is 5 ms.
     sys.setswitchinterval(0.0005)
 

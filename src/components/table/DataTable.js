@@ -147,6 +147,8 @@ const DataTable = ({
       testID="table"
       horizontal
       snapToOffsets={snapOffsets}
+      // A fling moves one page, so that it cannot skip the PHI.
+      disableIntervalMomentum
       decelerationRate="fast"
       bounces={false}
       overScrollMode="never"

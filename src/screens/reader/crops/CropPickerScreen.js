@@ -69,6 +69,7 @@ const CropPickerScreen = ({ navigation }) => {
         {...listProps}
         testID="crop-list"
         data={crops}
+        initialNumToRender={3}
         renderItem={({ item: crop }) => (
           <CropCard
             crop={crop}
