@@ -20,8 +20,11 @@ const readScale = page =>
     .first()
     .evaluate(image => image.getBoundingClientRect().width / image.offsetWidth);
 
-/** Moves real touches along a row, from each `[startX, endX]` start to its end. */
-const dragFingers = async (session, paths) => {
+/**
+ * Moves real touches along a row, from each `[startX, endX]` start to its end.
+ * `onTouchStart` runs after the fingers land and before they move.
+ */
+const dragFingers = async (session, paths, onTouchStart) => {
   const stepCount = 12;
   const getTouchPoints = step =>
     paths.map(([startX, endX], id) => ({
@@ -29,9 +32,14 @@ const dragFingers = async (session, paths) => {
       x: startX + ((endX - startX) * step) / stepCount,
       y: 420,
     }));
-  for (let step = 0; step <= stepCount; step += 1) {
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: getTouchPoints(0),
+  });
+  await onTouchStart?.();
+  for (let step = 1; step <= stepCount; step += 1) {
     await session.send('Input.dispatchTouchEvent', {
-      type: step === 0 ? 'touchStart' : 'touchMove',
+      type: 'touchMove',
       touchPoints: getTouchPoints(step),
     });
   }
@@ -93,6 +101,34 @@ test('a pinch does not shrink the image below 1×', async ({
     [370, 205],
   ]);
   await expect.poll(() => readScale(page)).toBeCloseTo(1);
+});
+
+test('a pinch continues when the image loads under the fingers', async ({
+  page,
+  sharedDeployment,
+}) => {
+  let releaseResponses;
+  const release = new Promise(resolve => {
+    releaseResponses = resolve;
+  });
+  await page.route(/\/media\/.*display/, route =>
+    release.then(() => route.continue()),
+  );
+  const session = await openViewer(page, sharedDeployment);
+  const spinner = page.getByTestId('viewer-image').getByRole('progressbar');
+  await spinner.waitFor();
+  await dragFingers(
+    session,
+    [
+      [185, 120],
+      [205, 270],
+    ],
+    async () => {
+      releaseResponses();
+      await spinner.waitFor({ state: 'detached' });
+    },
+  );
+  await expect.poll(() => readScale(page)).toBeGreaterThan(2);
 });
 
 test('a swipe in the viewer shows the next image', async ({

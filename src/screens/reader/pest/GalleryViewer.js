@@ -169,7 +169,12 @@ const GalleryViewer = ({ images, index, onIndexChange, onClose }) => {
 
 const styles = StyleSheet.create({
   viewer: { flex: 1, backgroundColor: PHOTO_COLORS.backdrop },
-  imageFrame: { alignItems: 'center', justifyContent: 'center' },
+  imageFrame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    // A gesture ends when its target unmounts, as the spinner does when the image loads.
+    pointerEvents: 'box-only',
+  },
   bar: {
     position: 'absolute',
     left: 0,
