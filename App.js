@@ -6,9 +6,8 @@ import {
   initialWindowMetrics,
 } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import { PersistGate } from 'redux-persist/integration/react';
 import CrashScreen from './src/components/CrashScreen';
-import LaunchScreen from './src/components/LaunchScreen';
+import LaunchGate from './src/components/LaunchGate';
 import { ServicesContext } from './src/hooks/useServices';
 import './src/i18n';
 import AppRoot from './src/navigation/AppRoot';
@@ -22,7 +21,7 @@ import { ThemeProvider } from './src/theme';
  */
 const App = ({ apiUrl, device }) => {
   const [services] = useState(() => createServices({ apiUrl, device }));
-  const [{ store, persistor }] = useState(() => createAppStore(services));
+  const [{ store, readLargeValues }] = useState(() => createAppStore(services));
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar barStyle="light-content" />
@@ -30,9 +29,9 @@ const App = ({ apiUrl, device }) => {
         <ErrorBoundary FallbackComponent={CrashScreen}>
           <ServicesContext value={services}>
             <Provider store={store}>
-              <PersistGate persistor={persistor} loading={<LaunchScreen />}>
+              <LaunchGate readLargeValues={readLargeValues}>
                 <AppRoot />
-              </PersistGate>
+              </LaunchGate>
             </Provider>
           </ServicesContext>
         </ErrorBoundary>

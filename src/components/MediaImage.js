@@ -5,6 +5,7 @@ import { useServices } from '../hooks/useServices';
 import { RADII, createStylesHook } from '../theme';
 import AppText from './AppText';
 import CropIllustration from './CropIllustration';
+import Deferred from './Deferred';
 import KindIllustration from './KindIllustration';
 
 /**
@@ -44,7 +45,7 @@ const MediaImage = ({
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        illustration
+        <Deferred>{illustration}</Deferred>
       )}
       {needsConnection && size === 'display' && (
         <AppText variant="detail" isCentered style={styles.message}>

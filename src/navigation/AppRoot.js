@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import AfterLaunch from '../components/AfterLaunch';
 import DialogHost from '../components/DialogHost';
 import SaveFailureBanner from '../components/SaveFailureBanner';
 import ToastHost from '../components/ToastHost';
@@ -13,9 +14,13 @@ import { useStackOptions } from './useStackOptions';
 
 const Stack = createNativeStackNavigator();
 
-// A component of its own, so that these hooks do not render the navigators again.
-const BackgroundTasks = () => {
+// Components of their own, so that these hooks do not render the navigators again.
+const LanguageTask = () => {
   useAppLanguage();
+  return null;
+};
+
+const SyncTasks = () => {
   useAutomaticSync();
   useLiveUpdates();
   return null;
@@ -27,7 +32,10 @@ const AppRoot = () => {
   return (
     <DialogHost>
       <ToastHost>
-        <BackgroundTasks />
+        <LanguageTask />
+        <AfterLaunch>
+          <SyncTasks />
+        </AfterLaunch>
         <NavigationContainer
           documentTitle={{ enabled: false }}
           theme={{

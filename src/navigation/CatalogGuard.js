@@ -34,4 +34,4 @@ const CatalogGuard = ({ route, navigation, children }) => {
   return removedSubject ? null : children;
 };
 
-export const renderWithCatalogGuard = props => <CatalogGuard {...props} />;
+export default CatalogGuard;

@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import AfterLaunch from '../components/AfterLaunch';
 import CropPickerScreen from '../screens/reader/crops/CropPickerScreen';
 import SprayFinderScreen from '../screens/reader/finder/SprayFinderScreen';
 import MainScreen from '../screens/reader/main/MainScreen';
@@ -16,10 +17,21 @@ import ActiveIngredientsScreen from '../screens/reader/tables/ActiveIngredientsS
 import IngredientProductsScreen from '../screens/reader/tables/IngredientProductsScreen';
 import TradeNamesScreen from '../screens/reader/tables/TradeNamesScreen';
 import WhatChangedScreen from '../screens/reader/whatChanged/WhatChangedScreen';
-import { renderWithCatalogGuard } from './CatalogGuard';
+import CatalogGuard from './CatalogGuard';
 import { useStackOptions } from './useStackOptions';
 
 const Stack = createNativeStackNavigator();
+
+// The picker can be tapped before the stored values that other screens show are read.
+const renderAfterLaunch = ({ children }) => (
+  <AfterLaunch>{children}</AfterLaunch>
+);
+
+const renderWithCatalogGuard = props => (
+  <AfterLaunch>
+    <CatalogGuard {...props} />
+  </AfterLaunch>
+);
 
 const ReaderNavigator = () => (
   <Stack.Navigator screenOptions={useStackOptions()}>
@@ -44,13 +56,15 @@ const ReaderNavigator = () => (
         component={IngredientListingsScreen}
       />
     </Stack.Group>
-    <Stack.Screen name="SprayLog" component={SprayLogScreen} />
-    <Stack.Screen name="SprayBlock" component={SprayBlockScreen} />
-    <Stack.Screen name="SprayRecordForm" component={SprayRecordFormScreen} />
-    <Stack.Screen name="WhatChanged" component={WhatChangedScreen} />
-    <Stack.Screen name="Settings" component={SettingsScreen} />
-    <Stack.Screen name="Glossary" component={GlossaryScreen} />
-    <Stack.Screen name="About" component={AboutScreen} />
+    <Stack.Group screenLayout={renderAfterLaunch}>
+      <Stack.Screen name="SprayLog" component={SprayLogScreen} />
+      <Stack.Screen name="SprayBlock" component={SprayBlockScreen} />
+      <Stack.Screen name="SprayRecordForm" component={SprayRecordFormScreen} />
+      <Stack.Screen name="WhatChanged" component={WhatChangedScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Glossary" component={GlossaryScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
+    </Stack.Group>
   </Stack.Navigator>
 );
 

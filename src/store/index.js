@@ -2,6 +2,7 @@ import { configureStore } from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
 import { createStateStorage } from '../services/storage/stateStorage';
 import { bundleReducer, syncReducer } from './bundle';
+import { cropListReducer } from './cropList';
 import draftReducer from './draft/slice';
 import {
   PERSISTED_SESSION_FIELDS,
@@ -11,6 +12,7 @@ import {
   PERSISTED_FORM_BACKUP_FIELDS,
   formBackupsReducer,
 } from './formBackups';
+import { deferLargeReads } from './launch';
 import { createListeners } from './listeners';
 import { mediaDownloadsReducer } from './media';
 import { networkReducer } from './network';
@@ -23,12 +25,20 @@ import { preferencesReducer } from './preferences';
 import sprayLogReducer from './sprayLog/slice';
 import { whatChangedReducer } from './whatChanged';
 
+// For a value that a thunk stores itself, so that redux-persist only reads it.
+const makeReadOnly = storage => ({ ...storage, setItem: async () => {} });
+
 const createReducers = storage => ({
-  // The sync stores a bundle before it becomes active, so redux-persist only reads it.
-  bundle: createPersistedReducer('bundle', bundleReducer, {
-    getItem: storage.getItem,
-    setItem: async () => {},
-  }),
+  bundle: createPersistedReducer(
+    'bundle',
+    bundleReducer,
+    makeReadOnly(storage),
+  ),
+  cropList: createPersistedReducer(
+    'cropList',
+    cropListReducer,
+    makeReadOnly(storage),
+  ),
   draft: createPersistedReducer('draft', draftReducer, storage),
   editorSession: createPersistedReducer(
     'editorSession',
@@ -59,15 +69,19 @@ const createReducers = storage => ({
   ),
 });
 
-/** Returns the store and its persistor, which starts reading stored state. */
+/**
+ * Returns the store and its persistor, which starts reading the small stored
+ * values. `readLargeValues()` lets it read the rest.
+ */
 export const createAppStore = services => {
   const stateStorage = createStateStorage(
     services.device.storage,
     (key, status) => store.dispatch(storageStatusChanged({ key, status })),
   );
+  const { deferredStorage, readLargeValues } = deferLargeReads(stateStorage);
   const extraArgument = { ...services, stateStorage };
   const store = configureStore({
-    reducer: createReducers(stateStorage),
+    reducer: createReducers(deferredStorage),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: { extraArgument },
@@ -76,6 +90,10 @@ export const createAppStore = services => {
         serializableCheck: false,
       }).prepend(createListeners()),
   });
-  extraArgument.persistor = persistStore(store);
-  return { store, persistor: extraArgument.persistor };
+  const rehydration = new Promise(resolve => {
+    extraArgument.persistor = persistStore(store, null, resolve);
+  });
+  // A sync compares with the stored bundle, so none may start before it is read.
+  services.runSyncInOrder(() => rehydration);
+  return { store, persistor: extraArgument.persistor, readLargeValues };
 };

@@ -1,9 +1,16 @@
 import { createListenerMiddleware } from '@reduxjs/toolkit';
 import { REHYDRATE } from 'redux-persist';
 import { bundleInstalled } from './bundle';
+import { storeCropList } from './cropList';
 import { storeRebasedDraft } from './draft';
 import { refillOfflineCrops, removeUnusedMedia } from './media';
 import { logEntriesSaved, reviseLog } from './sprayLog';
+
+// A launch also matches, in case the app was killed right after an update.
+const matchUpdateOrRead =
+  keys =>
+  ({ type, key }) =>
+    type === bundleInstalled.type || (type === REHYDRATE && keys.includes(key));
 
 /** Returns the middleware that reacts to one slice's actions in another. */
 export const createListeners = () => {
@@ -22,12 +29,14 @@ export const createListeners = () => {
     effect: (_, { dispatch }) => dispatch(storeRebasedDraft()),
   });
 
-  // A launch also checks, in case the app was killed right after an update.
   startListening({
-    predicate: ({ type, key }) =>
-      type === bundleInstalled.type ||
-      (type === REHYDRATE && ['bundle', 'sprayLog'].includes(key)),
+    predicate: matchUpdateOrRead(['bundle', 'sprayLog']),
     effect: (_, { dispatch }) => dispatch(reviseLog()),
+  });
+
+  startListening({
+    predicate: matchUpdateOrRead(['bundle']),
+    effect: (_, { dispatch }) => dispatch(storeCropList()),
   });
 
   startListening({

@@ -48,6 +48,9 @@ const getUnseenNotes = (bundle, whatChanged) => {
   return uniqueBy(notes, note => note.id).filter(note => note.text);
 };
 
+export const selectHasUpdateRecord = state =>
+  state.whatChanged.seenBundle !== null;
+
 /** Stores what `nextBundle` will replace. Runs before that bundle is stored. */
 export const recordUpdate = nextBundle => async (dispatch, getState) => {
   const { content } = getState().bundle;

@@ -17,7 +17,8 @@ export const storeBundle = (device, bundle) =>
 /** Starts the app's store on `device`, without screens, and waits for stored state. */
 export const launchStore = async (device, apiUrl = FAKE_API_URL) => {
   const services = createServices({ apiUrl, device });
-  const { store, persistor } = createAppStore(services);
+  const { store, persistor, readLargeValues } = createAppStore(services);
+  readLargeValues();
   await new Promise(resolve =>
     persistor.subscribe(() => persistor.getState().bootstrapped && resolve()),
   );

@@ -28,14 +28,17 @@ export const createChunkedStorage = deviceStorage => {
   const storedChunkCounts = new Map();
 
   const readText = async key => {
-    const header = (await deviceStorage.getMany([key]))[key] ?? null;
-    if (header === null) {
+    // Most values have one chunk, which then arrives with the header.
+    const rows = await deviceStorage.getMany([key, ...getChunkKeys(key, 1)]);
+    if ((rows[key] ?? null) === null) {
       return null;
     }
-    const { chunkCount } = JSON.parse(header);
+    const { chunkCount } = JSON.parse(rows[key]);
     storedChunkCounts.set(key, chunkCount);
     const chunkKeys = getChunkKeys(key, chunkCount);
-    const rows = await deviceStorage.getMany(chunkKeys);
+    if (chunkCount > 1) {
+      Object.assign(rows, await deviceStorage.getMany(chunkKeys.slice(1)));
+    }
     const missingKey = chunkKeys.find(chunkKey => !rows[chunkKey]);
     if (missingKey) {
       throw new Error(`Stored chunk ${missingKey} is missing`);

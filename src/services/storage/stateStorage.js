@@ -5,6 +5,7 @@ import { createChunkedStorage } from './chunkedStorage';
 /** The format version of each stored value. Raising one needs a migration. */
 export const FORMAT_VERSIONS = {
   bundle: 1,
+  cropList: 1,
   draft: 1,
   editorSession: 1,
   formBackups: 1,

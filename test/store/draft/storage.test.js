@@ -73,6 +73,7 @@ test("a kill at any step of an update keeps the edit and the colleague's PHI", a
     [1, 7, undefined, undefined],
     [2, 21, 7, 1],
     [2, 21, 7, 1],
+    [2, 21, 7, 1],
   ]);
 });
 

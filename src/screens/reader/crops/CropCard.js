@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import AfterLaunch from '../../../components/AfterLaunch';
 import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
 import Card from '../../../components/Card';
 import MediaImage from '../../../components/MediaImage';
 import Touchable from '../../../components/Touchable';
-import { useCatalog, useIsPreview } from '../../../hooks/useCatalog';
+import { useIsPreview } from '../../../hooks/useCatalog';
 import { createStylesHook } from '../../../theme';
 import CropDownloadButton from './CropDownloadButton';
 
@@ -13,8 +14,7 @@ const CropCard = ({ crop, width, isLastUsed, onPress }) => {
   const { t } = useTranslation('reader');
   const styles = useStyles();
   const isPreview = useIsPreview();
-  const count = useCatalog().findRows('pests', 'cropId', crop.id).length;
-  const pestCount = t('crops.pestCount', { count });
+  const pestCount = t('crops.pestCount', { count: crop.pestCount });
   const label = [crop.name, pestCount, isLastUsed && t('crops.lastUsed')];
   return (
     <Card style={[styles.card, isLastUsed && styles.lastUsed, { width }]}>
@@ -41,7 +41,11 @@ const CropCard = ({ crop, width, isLastUsed, onPress }) => {
           </AppText>
         </View>
       </Touchable>
-      {!isPreview && <CropDownloadButton crop={crop} style={styles.download} />}
+      {!isPreview && (
+        <AfterLaunch>
+          <CropDownloadButton crop={crop} style={styles.download} />
+        </AfterLaunch>
+      )}
     </Card>
   );
 };

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import AfterLaunch from '../../../components/AfterLaunch';
 import Header from '../../../components/Header';
 import IconButton from '../../../components/IconButton';
 import Screen from '../../../components/Screen';
 import SyncBanner from '../../../components/SyncBanner';
 import SyncRefreshControl from '../../../components/SyncRefreshControl';
-import { useCatalog, useIsPreview } from '../../../hooks/useCatalog';
+import { useIsPreview } from '../../../hooks/useCatalog';
 import { useGridLayout } from '../../../hooks/useGridLayout';
 import { cropOpened, selectLastCropId } from '../../../store/preferences';
 import { GAP } from '../../../theme';
@@ -16,11 +17,12 @@ import CropCard from './CropCard';
 import NoContentState from './NoContentState';
 import SearchButton from './SearchButton';
 import UpdateStatus from './UpdateStatus';
+import { useCrops } from './useCrops';
 
 const CropPickerScreen = ({ navigation }) => {
   const { t } = useTranslation('reader');
   const dispatch = useDispatch();
-  const crops = useCatalog().getCrops();
+  const crops = useCrops();
   const isPreview = useIsPreview();
   const lastCropId = useSelector(selectLastCropId);
   const { tileWidth, listProps } = useGridLayout();
@@ -90,7 +92,13 @@ const CropPickerScreen = ({ navigation }) => {
         }
         ListHeaderComponentStyle={styles.notices}
         ListEmptyComponent={<NoContentState />}
-        ListFooterComponent={hasPublishedCrops ? <UpdateStatus /> : null}
+        ListFooterComponent={
+          hasPublishedCrops ? (
+            <AfterLaunch>
+              <UpdateStatus />
+            </AfterLaunch>
+          ) : null
+        }
       />
     </Screen>
   );

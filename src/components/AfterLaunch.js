@@ -1,0 +1,8 @@
+import { useSelector } from 'react-redux';
+import { selectAreAllValuesRead } from '../store/launch';
+
+/** Mounts `children` once the stored bundle, draft and spray log have been read. */
+const AfterLaunch = ({ children }) =>
+  useSelector(selectAreAllValuesRead) ? children : null;
+
+export default AfterLaunch;
