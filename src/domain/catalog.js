@@ -105,14 +105,11 @@ export const createCatalog = bundle => {
   ];
 
   const getPestProducts = memoize(pestId => {
-    const targets = indexBy(
-      findRows('productTargets', 'pestId', pestId),
-      target => target.productId,
-    );
-    return sortByEditorOrder(
-      [...targets.keys()].map(getProduct),
-      product => targets.get(product.id).sortOrder,
-    );
+    const products = getIdIndex(bundle.tradeProducts);
+    const getTargetProduct = target => products.get(target.productId);
+    return sortByEditorOrder(findRows('productTargets', 'pestId', pestId), {
+      getName: target => getTargetProduct(target).name,
+    }).map(getTargetProduct);
   });
 
   const getPestEfficacies = memoize(pestId =>
@@ -130,10 +127,9 @@ export const createCatalog = bundle => {
     for (const product of getPestProducts(pestId)) {
       getProductIngredients(product.id).forEach(item => ingredients.add(item));
     }
-    return sortByEditorOrder(
-      [...ingredients],
-      ingredient => efficacies.get(ingredient.id)?.sortOrder,
-    );
+    return sortByEditorOrder([...ingredients], {
+      getSortOrder: ingredient => efficacies.get(ingredient.id)?.sortOrder,
+    });
   });
 
   /** Returns the product's best-rated ingredient as `{ rating, ingredient }`, or null. */

@@ -42,13 +42,10 @@ export const sortBy = (items, getSortKey, direction = 'ascending') => {
   if (direction === 'descending') {
     keys.reverse();
   }
-  // A loop, because flatMap takes as long as the sort itself without a JIT.
+  // Without a JIT, flatMap or for...of takes as long as the sort itself.
   const sortedItems = [];
-  for (const key of keys) {
-    for (const item of itemsByKey.get(key)) {
-      sortedItems.push(item);
-    }
-  }
+  const appendItem = item => sortedItems.push(item);
+  keys.forEach(key => itemsByKey.get(key).forEach(appendItem));
   return sortedItems.concat(unkeyedItems);
 };
 
@@ -58,8 +55,14 @@ export const sortByName = items =>
 /** Orders `items` by the editor's order, then by name. */
 export const sortByEditorOrder = (
   items,
-  getSortOrder = item => item.sortOrder,
-) => sortBy(sortByName(items), getSortOrder);
+  { getSortOrder = item => item.sortOrder, getName = item => item.name } = {},
+) => {
+  const itemsByName = sortBy(items, item => getTextSortKey(getName(item)));
+  const hasEditorOrder = items.some(
+    item => typeof getSortOrder(item) === 'number',
+  );
+  return hasEditorOrder ? sortBy(itemsByName, getSortOrder) : itemsByName;
+};
 
 /** Cycles a column through ascending, descending and the default order (null). */
 export const getNextSort = (sort, columnId) => {

@@ -1,4 +1,5 @@
 import { uniqueBy } from '../utils/collections';
+import { memoizeWeakly } from '../utils/memoize';
 import { getIntervalHours, getPhi, getRei } from './intervals';
 import { getTextSortKey, sortBy, sortByName } from './sorting';
 import { getToxicityRank } from './toxicity';
@@ -17,15 +18,31 @@ export const getIngredientNames = (catalog, productId) =>
   joinField(catalog.getProductIngredients(productId), 'name', ' + ');
 
 /** Returns the sort key of each column. A product table's rows are the products. */
-export const getProductSortKeys = catalog => ({
+export const getProductSortKeys = memoizeWeakly(catalog => ({
   name: product => getTextSortKey(product.name),
-  ingredients: product =>
+  ingredients: memoizeWeakly(product =>
     getTextSortKey(getIngredientNames(catalog, product.id)),
+  ),
   rate: product => getTextSortKey(product.rateText?.trim()),
   phi: product => getIntervalHours(getPhi(product)),
   rei: product => getIntervalHours(getRei(product)),
   toxicity: product => getToxicityRank(product.toxicity),
-});
+}));
+
+/**
+ * Fills the lookup indexes and sort key caches that the crop's product tables
+ * read, one product a step. A table does not depend on it, but opens sooner.
+ */
+export function* indexCropProducts(catalog, cropId) {
+  const sortKeys = Object.values(getProductSortKeys(catalog));
+  const targets = catalog
+    .getCropPests(cropId)
+    .flatMap(pest => catalog.findRows('productTargets', 'pestId', pest.id));
+  for (const { productId } of uniqueBy(targets, target => target.productId)) {
+    sortKeys.forEach(getSortKey => getSortKey(catalog.getProduct(productId)));
+    yield;
+  }
+}
 
 /** Orders `rows` by `sort` (`{ columnId, direction }`), or not at all if it is null. */
 export const sortRows = (rows, sortKeys, sort) =>

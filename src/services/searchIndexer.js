@@ -1,8 +1,7 @@
 import { createSearchIndex } from '../domain/search/searchIndex';
 import { memoizeWeakly } from '../utils/memoize';
+import { runInSlices } from '../utils/slices';
 
-// Half a frame, so that a tap or a keystroke never waits long for a slice.
-const SLICE_DURATION_MS = 8;
 const NOTIFY_INTERVAL_MS = 250;
 
 const createSearchIndexer = catalog => {
@@ -10,15 +9,9 @@ const createSearchIndexer = catalog => {
   const listeners = new Set();
   let snapshot = { index, isComplete: false };
   let notifiedAt = 0;
-  let timer = null;
+  let stopIndexing;
 
-  const runSlice = () => {
-    const deadline = Date.now() + SLICE_DURATION_MS;
-    let isComplete;
-    do {
-      isComplete = steps.next().done;
-    } while (!isComplete && Date.now() < deadline);
-    timer = isComplete ? null : setTimeout(runSlice, 0);
+  const publishProgress = isComplete => {
     if (isComplete || Date.now() - notifiedAt >= NOTIFY_INTERVAL_MS) {
       notifiedAt = Date.now();
       snapshot = { index, isComplete };
@@ -28,14 +21,13 @@ const createSearchIndexer = catalog => {
 
   const subscribe = listener => {
     listeners.add(listener);
-    if (!snapshot.isComplete && timer === null) {
-      timer = setTimeout(runSlice, 0);
+    if (listeners.size === 1 && !snapshot.isComplete) {
+      stopIndexing = runInSlices(steps, publishProgress);
     }
     return () => {
       listeners.delete(listener);
       if (listeners.size === 0) {
-        clearTimeout(timer);
-        timer = null;
+        stopIndexing();
       }
     };
   };

@@ -1,16 +1,16 @@
+// These two use forEach, which is faster than for...of without a JIT.
+
 /** Returns a Map from each item's key to the item. */
 export const indexBy = (items, getKey) => {
   const itemsByKey = new Map();
-  for (const item of items) {
-    itemsByKey.set(getKey(item), item);
-  }
+  items.forEach(item => itemsByKey.set(getKey(item), item));
   return itemsByKey;
 };
 
 /** Returns a Map from each key to the items that have it, in their order. */
 export const groupBy = (items, getKey) => {
   const itemsByKey = new Map();
-  for (const item of items) {
+  items.forEach(item => {
     const key = getKey(item);
     const group = itemsByKey.get(key);
     if (group) {
@@ -18,7 +18,7 @@ export const groupBy = (items, getKey) => {
     } else {
       itemsByKey.set(key, [item]);
     }
-  }
+  });
   return itemsByKey;
 };
 

@@ -4,6 +4,7 @@ import {
   getIngredientRows,
   getProductSortKeys,
   getTradeNameRows,
+  indexCropProducts,
   sortRows,
 } from '../../src/domain/tables';
 import { createBundle, createProduct } from '../fixtures/bundle';
@@ -80,4 +81,29 @@ test('rates a product by its best-rated ingredient', () => {
   expect(
     premixCatalog.getProductEfficacy('captan-wdg', 'brown-rot'),
   ).toMatchObject({ rating: 4, ingredient: { id: 'propiconazole' } });
+});
+
+test('indexing a crop leaves its tables unchanged', () => {
+  const sortByIngredients = tableCatalog =>
+    sortRows(
+      getTradeNameRows(tableCatalog, brownRot).conventional,
+      getProductSortKeys(tableCatalog),
+      { columnId: 'ingredients', direction: 'descending' },
+    );
+  const indexedCatalog = createCatalog(createBundle());
+  Array.from(indexCropProducts(indexedCatalog, 'peach'));
+  expect(sortByIngredients(indexedCatalog)).toEqual(sortByIngredients(catalog));
+});
+
+test("sorts by an updated catalog's ingredient names", () => {
+  const [product] = catalog.bundle.tradeProducts;
+  getProductSortKeys(catalog).ingredients(product);
+  const updatedCatalog = createCatalog({
+    ...catalog.bundle,
+    activeIngredients: catalog.bundle.activeIngredients.map(ingredient => ({
+      ...ingredient,
+      name: 'Ziram',
+    })),
+  });
+  expect(getProductSortKeys(updatedCatalog).ingredients(product)).toBe('ziram');
 });

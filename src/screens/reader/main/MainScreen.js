@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Header from '../../../components/Header';
@@ -5,7 +6,9 @@ import IconButton from '../../../components/IconButton';
 import Screen from '../../../components/Screen';
 import SegmentedControl from '../../../components/SegmentedControl';
 import { KIND_ICONS, PEST_KINDS } from '../../../constants/kinds';
+import { indexCropProducts } from '../../../domain/tables';
 import { useCatalog } from '../../../hooks/useCatalog';
+import { runInSlices } from '../../../utils/slices';
 import CropSwitcher from './CropSwitcher';
 import PestGrid from './PestGrid';
 import PestPanel from './PestPanel';
@@ -13,9 +16,16 @@ import { usePestSelection } from './usePestSelection';
 
 const MainScreen = ({ navigation, route }) => {
   const { t } = useTranslation('reader');
-  const crop = useCatalog().getCrop(route.params.cropId);
+  const catalog = useCatalog();
+  const crop = catalog.getCrop(route.params.cropId);
   const { kind, pests, selectedPest, selectKind, selectPest } =
     usePestSelection(crop.id);
+
+  // While the user chooses a pest.
+  useEffect(
+    () => runInSlices(indexCropProducts(catalog, crop.id)),
+    [catalog, crop.id],
+  );
 
   const kindOptions = PEST_KINDS.map(value => ({
     value,
