@@ -5,9 +5,12 @@ resolution of parameters, dependencies and included routers would halve their th
 """
 
 import re
+from collections.abc import Callable, Coroutine
+from typing import Any
 
 from fastapi import FastAPI, Request, Response
 from fastapi.concurrency import run_in_threadpool
+from fastapi.routing import APIRoute
 
 from petalfall.bundles.schemas import Bundle
 from petalfall.caching import CACHE_FOREVER, CACHE_WITH_REVALIDATION, is_not_modified
@@ -25,6 +28,13 @@ BUNDLE_PARAMETERS = {
         {"name": "checksum", "in": "query", "required": False, "schema": {"type": "string"}},
     ]
 }
+
+
+class RequestOnlyRoute(APIRoute):
+    """A route whose endpoint takes the request and returns a response, so is called directly."""
+
+    def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
+        return self.endpoint
 
 
 async def get_manifest(request: Request) -> Response:
@@ -64,14 +74,20 @@ async def get_bundle(request: Request) -> Response:
 
 def add_reader_routes(app: FastAPI) -> None:
     responses = {304: {}, **describe_errors(404)}
-    app.add_api_route(
-        "/manifest", get_manifest, response_model=Manifest, responses=responses, tags=["bundles"]
+    app.router.add_api_route(
+        "/manifest",
+        get_manifest,
+        response_model=Manifest,
+        responses=responses,
+        tags=["bundles"],
+        route_class_override=RequestOnlyRoute,
     )
-    app.add_api_route(
+    app.router.add_api_route(
         "/bundle/{version}",
         get_bundle,
         response_model=Bundle,
         responses=responses,
         tags=["bundles"],
         openapi_extra=BUNDLE_PARAMETERS,
+        route_class_override=RequestOnlyRoute,
     )
