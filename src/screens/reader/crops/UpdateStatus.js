@@ -24,7 +24,7 @@ const UpdateStatus = () => {
   const { publishedAt } = useSelector(selectManifest);
   const { icon, textKey } = APPEARANCES[useSelector(selectSyncStatus)] ?? READY;
   return (
-    <View style={styles.row}>
+    <View testID="update-status" style={styles.row}>
       <Icon name={icon} size={16} />
       <AppText variant="detail" color="textSecondary" style={styles.text}>
         {t(textKey, { date: formatShortDate(publishedAt) })}
