@@ -5,6 +5,16 @@ import { getVisibleText, pressButton } from './support/page.mjs';
 
 const PHOTO_PATH = `${SAMPLE_CATALOG_DIRECTORY}/media/peach-japanese-beetle-1.jpg`;
 
+const readStoredDraft = async page => {
+  const { origins } = await page.context().storageState({ indexedDB: true });
+  return (
+    origins[0].indexedDB
+      .flatMap(database => database.stores)
+      .flatMap(store => store.records)
+      .find(record => record.key === 'draft:0')?.value ?? ''
+  );
+};
+
 const pressTab = (page, name) => page.getByRole('tab', { name }).click();
 
 test('a pest with a photo and a product is built from nothing, and previewed after a restart', async ({
@@ -36,6 +46,7 @@ test('a pest with a photo and a product is built from nothing, and previewed aft
   await getTextBox(page, 'Pre-harvest interval, PHI (days)').fill('3');
   await pressButton(page, 'Save');
   await expect(getVisibleText(page, 'REI: See label')).toBeVisible();
+  await expect.poll(() => readStoredDraft(page)).toContain('Carbaryl 4L');
 
   await page.reload();
   await pressButton(page, 'Settings');

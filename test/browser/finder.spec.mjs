@@ -37,6 +37,8 @@ test('a spray recorded from the finder rules out its group next time', async ({
   await page.getByLabel('Block name').fill('Hilltop');
   await pressButton(page, 'Save');
   await getVisibleText(page, 'Keep out until').first().waitFor();
+  // The toast appears once the write is durable.
+  await getVisibleText(page, 'Spray saved').waitFor();
 
   await openFinder();
   await expect(getVisibleText(page, 'Last used: 3')).toBeVisible();

@@ -108,11 +108,11 @@ test('a pinch continues when the image loads under the fingers', async ({
   sharedDeployment,
 }) => {
   let releaseResponses;
-  const release = new Promise(resolve => {
+  const responsesReleased = new Promise(resolve => {
     releaseResponses = resolve;
   });
   await page.route(/\/media\/.*display/, route =>
-    release.then(() => route.continue()),
+    responsesReleased.then(() => route.continue()),
   );
   const session = await openViewer(page, sharedDeployment);
   const spinner = page.getByTestId('viewer-image').getByRole('progressbar');

@@ -36,12 +36,11 @@ def get_variables(settings):
     }
 
 
-def create_client(url, **options):
-    # httpx and uvicorn both default to 5 s, so a request could race the server's close.
-    limits = httpx.Limits(keepalive_expiry=1)
-    return httpx.Client(
-        base_url=url, timeout=TIMEOUT_SECONDS, limits=limits, trust_env=False, **options
-    )
+def create_client(url, headers=None):
+    client = httpx.Client(base_url=url, headers=headers, timeout=TIMEOUT_SECONDS, trust_env=False)
+    # A pooled connection can be closed under a request, by the server or by another thread.
+    client.headers["Connection"] = "close"
+    return client
 
 
 @contextmanager
