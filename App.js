@@ -26,7 +26,11 @@ const App = ({ apiUrl, device }) => {
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar barStyle="light-content" />
       <ThemeProvider name="reader">
-        <ErrorBoundary FallbackComponent={CrashScreen}>
+        {/* If the stored crop list caused the error, the bundle replaces it. */}
+        <ErrorBoundary
+          FallbackComponent={CrashScreen}
+          onError={readLargeValues}
+        >
           <ServicesContext value={services}>
             <Provider store={store}>
               <LaunchGate readLargeValues={readLargeValues}>

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EMPTY_BUNDLE } from '../domain/bundleTables';
 import { useCatalog } from '../hooks/useCatalog';
 import { useToast } from '../hooks/useToast';
 
@@ -22,14 +23,19 @@ const CatalogGuard = ({ route, navigation, children }) => {
   const { t } = useTranslation('reader');
   const showToast = useToast();
   const isFocused = useIsFocused();
-  const removedSubject = findRemovedSubject(useCatalog(), route.params);
+  const catalog = useCatalog();
+  const removedSubject = findRemovedSubject(catalog, route.params);
+  // A stored bundle that could not be read removed nothing. The picker explains it.
+  const hasBundle = catalog.bundle !== EMPTY_BUNDLE;
 
   useEffect(() => {
     if (removedSubject && isFocused) {
-      showToast({ message: t(`main.removed.${removedSubject}`) });
+      if (hasBundle) {
+        showToast({ message: t(`main.removed.${removedSubject}`) });
+      }
       navigation.goBack();
     }
-  }, [isFocused, navigation, removedSubject, showToast, t]);
+  }, [hasBundle, isFocused, navigation, removedSubject, showToast, t]);
 
   return removedSubject ? null : children;
 };

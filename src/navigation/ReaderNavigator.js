@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import AfterLaunch from '../components/AfterLaunch';
+import LoadingScreen from '../components/LoadingScreen';
 import CropPickerScreen from '../screens/reader/crops/CropPickerScreen';
 import SprayFinderScreen from '../screens/reader/finder/SprayFinderScreen';
 import MainScreen from '../screens/reader/main/MainScreen';
@@ -24,14 +25,11 @@ const Stack = createNativeStackNavigator();
 
 // The picker can be tapped before the stored values that other screens show are read.
 const renderAfterLaunch = ({ children }) => (
-  <AfterLaunch>{children}</AfterLaunch>
+  <AfterLaunch fallback={<LoadingScreen />}>{children}</AfterLaunch>
 );
 
-const renderWithCatalogGuard = props => (
-  <AfterLaunch>
-    <CatalogGuard {...props} />
-  </AfterLaunch>
-);
+const renderWithCatalogGuard = props =>
+  renderAfterLaunch({ children: <CatalogGuard {...props} /> });
 
 const ReaderNavigator = () => (
   <Stack.Navigator screenOptions={useStackOptions()}>

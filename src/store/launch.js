@@ -26,12 +26,12 @@ export const selectIsPickerReady = state =>
 /** Wraps `storage` so that it reads a large value only after `readLargeValues()`. */
 export const deferLargeReads = storage => {
   let readLargeValues;
-  const permission = new Promise(resolve => {
+  const largeReadsAllowed = new Promise(resolve => {
     readLargeValues = resolve;
   });
   const getItem = async key => {
     if (LARGE_KEYS.includes(key)) {
-      await permission;
+      await largeReadsAllowed;
     }
     return storage.getItem(key);
   };

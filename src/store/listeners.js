@@ -5,6 +5,7 @@ import { storeCropList } from './cropList';
 import { storeRebasedDraft } from './draft';
 import { refillOfflineCrops, removeUnusedMedia } from './media';
 import { logEntriesSaved, reviseLog } from './sprayLog';
+import { clearEmptyRecord } from './whatChanged';
 
 // A launch also matches, in case the app was killed right after an update.
 const matchUpdateOrRead =
@@ -36,7 +37,10 @@ export const createListeners = () => {
 
   startListening({
     predicate: matchUpdateOrRead(['bundle']),
-    effect: (_, { dispatch }) => dispatch(storeCropList()),
+    effect: async (_, { dispatch }) => {
+      dispatch(clearEmptyRecord());
+      await dispatch(storeCropList());
+    },
   });
 
   startListening({

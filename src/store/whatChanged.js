@@ -2,7 +2,7 @@ import { createSelector, createSlice } from '@reduxjs/toolkit';
 import { addSeenRows, summarizeForReader } from '../domain/diff/readerSummary';
 import { getBundleId } from '../domain/draft/draft';
 import { uniqueBy } from '../utils/collections';
-import { selectPublishedBundle } from './bundle/selectors';
+import { selectManifest, selectPublishedBundle } from './bundle/selectors';
 import { flushStorage } from './persistence';
 
 const NOTHING_UNSEEN = {
@@ -92,3 +92,15 @@ export const selectWhatChanged = createSelector(
         };
   },
 );
+
+/** Drops a record with nothing to announce, which has no card to dismiss it. */
+export const clearEmptyRecord = () => (dispatch, getState) => {
+  const state = getState();
+  if (
+    selectManifest(state) &&
+    selectHasUpdateRecord(state) &&
+    !selectWhatChanged(state)
+  ) {
+    dispatch(whatChangedDismissed());
+  }
+};

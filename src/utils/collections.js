@@ -1,4 +1,4 @@
-// These two use forEach, which is faster than for...of without a JIT.
+// `indexBy` and `groupBy` use forEach, which is faster than for...of without a JIT.
 
 /** Returns a Map from each item's key to the item. */
 export const indexBy = (items, getKey) => {

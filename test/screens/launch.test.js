@@ -1,10 +1,11 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { installFakeApi } from '../fakes/api';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
+import App from '../../App';
+import { FAKE_API_URL, createManifest, installFakeApi } from '../fakes/api';
 import { createFakeDevice } from '../fakes/device';
 import { createFakeStorage } from '../fakes/storage';
 import { createBundle } from '../fixtures/bundle';
 import { launchApp, press, renderApp } from '../support/renderApp';
-import { launchStore, storeBundle } from '../support/store';
+import { launchStore, storeBundle, storeState } from '../support/store';
 
 const PLUM = { id: 'plum', name: 'Plum', sortOrder: 2 };
 
@@ -15,11 +16,11 @@ const createUpdate = () =>
     crops: [...createBundle().crops, PLUM],
   });
 
-const waitForCropList = ({ storage }, cropName) =>
-  waitFor(() => expect(storage.rows.get('cropList:0')).toContain(cropName));
+const waitForCropList = ({ storage }, text) =>
+  waitFor(() => expect(storage.rows.get('cropList:0')).toContain(text));
 
 /** Returns a device on which an earlier launch stored a bundle and its crop list. */
-const createUsedDevice = async () => {
+const createDeviceWithCropList = async () => {
   const device = createFakeDevice();
   await storeBundle(device, createBundle());
   await launchStore(device);
@@ -32,12 +33,12 @@ const createUsedDevice = async () => {
 /** Blocks each read of `key` until the returned function is called. */
 const blockRead = ({ storage }, key) => {
   let unblockRead;
-  const permission = new Promise(resolve => {
+  const readUnblocked = new Promise(resolve => {
     unblockRead = resolve;
   });
   storage.getMany.mockImplementation(async keys => {
     if (keys.includes(key)) {
-      await permission;
+      await readUnblocked;
     }
     return createFakeStorage(storage.rows).getMany(keys);
   });
@@ -45,14 +46,14 @@ const blockRead = ({ storage }, key) => {
 };
 
 test('the picker shows the crops before the bundle is read', async () => {
-  const { device } = await createUsedDevice();
+  const { device } = await createDeviceWithCropList();
   blockRead(device, 'bundle');
   await launchApp(device);
   expect(screen.getAllByTestId('crop-card')).toHaveLength(2);
 });
 
 test('a crop tapped before the bundle is read opens once it is', async () => {
-  const { device } = await createUsedDevice();
+  const { device } = await createDeviceWithCropList();
   const unblockRead = blockRead(device, 'bundle');
   await launchApp(device);
   await press(/^Peach,/);
@@ -61,7 +62,7 @@ test('a crop tapped before the bundle is read opens once it is', async () => {
 });
 
 test('the spray log is not shown as empty before it is read', async () => {
-  const { device } = await createUsedDevice();
+  const { device } = await createDeviceWithCropList();
   const unblockRead = blockRead(device, 'sprayLog');
   await launchApp(device);
   await press('Spray log');
@@ -72,7 +73,7 @@ test('the spray log is not shown as empty before it is read', async () => {
 });
 
 test('a refresh before the bundle is read does not download it again', async () => {
-  const { api, device } = await createUsedDevice();
+  const { api, device } = await createDeviceWithCropList();
   const unblockRead = blockRead(device, 'bundle');
   await launchApp(device);
   const { refreshControl } = screen.getByTestId('crop-list').props;
@@ -84,7 +85,7 @@ test('a refresh before the bundle is read does not download it again', async () 
 });
 
 test('an update replaces the stored crop list', async () => {
-  const { api, device } = await createUsedDevice();
+  const { api, device } = await createDeviceWithCropList();
   api.publishBundle(createUpdate());
   await launchApp(device);
   await waitForCropList(device, 'Plum');
@@ -92,14 +93,14 @@ test('an update replaces the stored crop list', async () => {
 });
 
 test('the bundle replaces a crop list that a kill left outdated', async () => {
-  const { device } = await createUsedDevice();
+  const { device } = await createDeviceWithCropList();
   await storeBundle(device, createUpdate());
   await launchApp(device);
   expect(await screen.findByText('Plum')).toBeOnTheScreen();
 });
 
 test('an unseen update is announced in the first frame of the picker', async () => {
-  const { api, device } = await createUsedDevice();
+  const { api, device } = await createDeviceWithCropList();
   api.publishBundle(createUpdate());
   await launchApp(device);
   await waitForCropList(device, 'Plum');
@@ -112,7 +113,7 @@ test('an unseen update is announced in the first frame of the picker', async () 
 });
 
 test('the stored crops are withdrawn if the bundle is unreadable', async () => {
-  const { device } = await createUsedDevice();
+  const { device } = await createDeviceWithCropList();
   device.storage.rows.set('bundle:0', '{');
   await renderApp({ device });
   await screen.findByRole('button', { name: 'Retry' });
@@ -120,8 +121,60 @@ test('the stored crops are withdrawn if the bundle is unreadable', async () => {
 });
 
 test('an unreadable crop list does not hide the crops', async () => {
-  const { device } = await createUsedDevice();
+  const { device } = await createDeviceWithCropList();
   device.storage.rows.set('cropList:0', '{');
   await launchApp(device);
   expect(screen.getAllByTestId('crop-card')).toHaveLength(2);
+});
+
+test('an update with nothing to announce does not delay later launches', async () => {
+  const { api, device } = await createDeviceWithCropList();
+  const update = createBundle({ version: 2 });
+  api.publishBundle(update);
+  await launchApp(device);
+  await waitForCropList(device, createManifest(update).checksum);
+  await waitFor(() =>
+    expect(device.storage.rows.get('whatChanged:0')).toContain(
+      '"seenBundle":null',
+    ),
+  );
+  screen.unmount();
+
+  blockRead(device, 'bundle');
+  await launchApp(device);
+  expect(screen.getAllByTestId('crop-card')).toHaveLength(2);
+});
+
+test('a screen that waits for the bundle can be left', async () => {
+  const { device } = await createDeviceWithCropList();
+  blockRead(device, 'bundle');
+  await launchApp(device);
+  await press(/^Peach,/);
+  await press('Back');
+  expect(
+    await screen.findByRole('heading', { name: 'Petalfall' }),
+  ).toBeOnTheScreen();
+});
+
+test('a crop tapped before an unreadable bundle is not reported as removed', async () => {
+  const { device } = await createDeviceWithCropList();
+  device.storage.rows.set('bundle:0', '{');
+  device.network.setOnline(false);
+  const unblockRead = blockRead(device, 'bundle');
+  await launchApp(device);
+  await press(/^Peach,/);
+  await unblockRead();
+  await screen.findByRole('button', { name: 'Retry' });
+  expect(screen.queryByText(/removed that crop/)).toBeNull();
+});
+
+test('the app starts again after a crop list that cannot be drawn', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  const { device } = await createDeviceWithCropList();
+  await storeState(device, 'cropList', { checksum: 'other', crops: [null] });
+  render(<App apiUrl={FAKE_API_URL} device={device} />);
+  await waitForCropList(device, 'Peach');
+  await press('Start again');
+  expect(await screen.findAllByTestId('crop-card')).toHaveLength(2);
+  consoleError.mockRestore();
 });

@@ -21,7 +21,7 @@ const MainScreen = ({ navigation, route }) => {
   const { kind, pests, selectedPest, selectKind, selectPest } =
     usePestSelection(crop.id);
 
-  // While the user chooses a pest.
+  // The crop's products are indexed while the user chooses a pest.
   useEffect(
     () => runInSlices(indexCropProducts(catalog, crop.id)),
     [catalog, crop.id],
