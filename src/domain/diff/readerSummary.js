@@ -5,7 +5,7 @@ import { groupChanges, isOrderChange } from './changeGroups';
 import { createComparison } from './comparison';
 import { applyEdits, getRowId } from './edits';
 import { diffBundles } from './rowChanges';
-import { mayLengthenWait, needsLabelCheck } from './safety';
+import { addsRestriction, mayLengthenWait, needsLabelCheck } from './safety';
 
 // Details that are no news to growers.
 const EDITOR_ONLY_FIELDS = ['sortOrder', 'taxonKey', 'caption', 'credit'];
@@ -36,6 +36,7 @@ const getReaderRank = group => {
   const ranks = [
     group.details.some(mayLengthenWait),
     isProductWithdrawn(group),
+    group.details.some(addsRestriction),
     group.details.some(needsLabelCheck),
     true,
   ];
@@ -50,7 +51,10 @@ const toReaderChange = group => ({
     ({ type, field }) =>
       !EDITOR_ONLY_TYPES.includes(type) && !EDITOR_ONLY_FIELDS.includes(field),
   ),
-  isUrgent: group.details.some(mayLengthenWait) || isProductWithdrawn(group),
+  isUrgent:
+    group.details.some(mayLengthenWait) ||
+    isProductWithdrawn(group) ||
+    group.details.some(addsRestriction),
 });
 
 const getCropIds = ({ subject, cropIds }) => {
@@ -63,8 +67,8 @@ const getCropIds = ({ subject, cropIds }) => {
 /**
  * Returns `{ sections, changeCount, urgentCount }` for the changes since the
  * reader's `seenRows`. A section is `{ cropId, cropName, changes }`, with a null
- * crop for ingredients and groups. Longer waits and removed products come first,
- * and so do the crops that have them.
+ * crop for ingredients and groups. Longer waits, removed products and added
+ * restrictions come first, and so do the crops that have them.
  */
 export const summarizeForReader = (seenRows, bundle) => {
   const seenBundle = applySplits(applyEdits(bundle, seenRows), bundle).bundle;

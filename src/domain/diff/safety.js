@@ -1,3 +1,5 @@
+import { getToxicityRank } from '../toxicity';
+
 /**
  * Returns how a PHI or REI differs, or null if it does not. The first match
  * wins, so a change that relaxes the label is never reported as a milder one.
@@ -20,12 +22,33 @@ export const getIntervalTrend = (before, after) => {
 
 const RELAXING_TRENDS = ['shortened', 'blanked', 'noteRemoved', 'noteChanged'];
 
+const getHazardLevel = toxicity => getToxicityRank(toxicity) ?? 0;
+
+// A higher level restricts a product's use more. An unknown value is the lowest.
+const RESTRICTION_LEVELS = new Map([
+  ['toxicity', getHazardLevel],
+  ['beeToxicity', getHazardLevel],
+  ['restrictedUse', isRestricted => (isRestricted ? 1 : 0)],
+  ['organic', isOrganic => (isOrganic ? 0 : 1)],
+  ['maxApplicationCount', count => -(count ?? Number.MAX_SAFE_INTEGER)],
+]);
+
+/** Returns a positive number if the detail restricts use more, a negative one if less. */
+const compareRestriction = ({ field, isNew, before, after }) => {
+  const getLevel = RESTRICTION_LEVELS.get(field);
+  return getLevel && !isNew ? getLevel(after) - getLevel(before) : 0;
+};
+
 /** Returns whether a slip in this detail could harm growers or their workers. */
-export const needsLabelCheck = ({ type, field, trend, isNew }) =>
+export const needsLabelCheck = detail =>
   // A label with two schedules is rightly two products of one name.
-  (type === 'namesake' && field !== 'tradeProducts') ||
-  RELAXING_TRENDS.includes(trend) ||
-  (field === 'rateText' && !isNew);
+  (detail.type === 'namesake' && detail.field !== 'tradeProducts') ||
+  RELAXING_TRENDS.includes(detail.trend) ||
+  (detail.field === 'rateText' && !detail.isNew) ||
+  compareRestriction(detail) < 0;
+
+/** Returns whether a use that the old value allowed may now be unsafe or illegal. */
+export const addsRestriction = detail => compareRestriction(detail) > 0;
 
 /** Returns whether a grower who knew the old interval could now wait too little. */
 export const mayLengthenWait = ({ type, isNew, before, after }) =>

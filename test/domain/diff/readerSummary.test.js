@@ -46,6 +46,13 @@ test('a PHI that becomes unknown is urgent, and a shorter one is not', () => {
   expect(summarize(withPhi(7)).urgentCount).toBe(0);
 });
 
+test('a product that becomes restricted use is urgent', () => {
+  const update = applyEdits(seen, [
+    patchProduct(seen, 'phosmet-w', { restrictedUse: true }),
+  ]);
+  expect(summarize(update).urgentCount).toBe(1);
+});
+
 test('several updates are compared with the version that the reader saw', () => {
   const [{ changes }] = summarize(withPhi(30), withPhi(21)).sections;
   expect(changes[0].details).toMatchObject([
