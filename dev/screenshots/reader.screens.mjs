@@ -15,6 +15,17 @@ const scrollTableRight = page =>
       table.scrollLeft = table.scrollWidth;
     });
 
+// The preview does not snap, so this aligns the column with the frozen one.
+const scrollToColumn = (page, headerName) =>
+  page
+    .getByRole('button', { name: headerName })
+    .first()
+    .evaluate(header => {
+      const frozenWidth = header.parentElement.firstChild.offsetWidth;
+      header.closest('[data-testid="table"]').scrollLeft =
+        header.offsetLeft - frozenWidth;
+    });
+
 test('crop picker', async ({ page, t, sharedDeployment, openApp, capture }) => {
   await openApp(sharedDeployment);
   await openCrop(page, 'Peach');
@@ -77,6 +88,11 @@ test('tables', async ({ page, t, sharedDeployment, openApp, capture }) => {
   await pressButton(page, t('actions.back'));
   await pressButton(page, t('reader:tables.tradeNames'));
   await capture('trade-names');
+  await scrollToColumn(
+    page,
+    t('reader:tables.sort.none', { column: t('reader:tables.columns.phi') }),
+  );
+  await capture('trade-names-intervals');
   await scrollTableRight(page);
   await capture('trade-names-slid');
   await page.getByTestId('table-row').first().click();

@@ -19,6 +19,10 @@ const useStyles = createStylesHook(colors => ({
   bar: {
     gap: 10,
     paddingTop: 14,
+    // The shadow does not show in the dark theme.
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.divider,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.surface,

@@ -69,12 +69,18 @@ const DRAWINGS = {
     berries: createCluster([3, 4, 3, 4, 3, 2], 32, 5.6),
   },
   cherry: {
-    pattern: /cherr|cranberr/i,
+    pattern: /cherr/i,
     berries: [
       [45, 63, 14],
       [75, 65, 14],
     ],
     stem: 'M46 51q3-17 15-27 9 12 13 29',
+  },
+  cranberry: {
+    pattern: /cranberr/i,
+    berries: createCluster([2, 3], 46, 13),
+    detail: 'M36 71v1M60 72v1M84 71v1',
+    stem: 'M61 24q-4 6-10 11M61 24q3 6 9 11',
   },
   blossom: {
     berries: [

@@ -37,7 +37,10 @@ const DirectionsSummary = ({ product }) => {
     text => text?.length > MAX_COLUMN_TEXT_LENGTH,
   );
   const isColumn =
-    width >= MIN_WIDTH_FOR_COLUMNS && !isLargeText && !hasLongText;
+    width >= MIN_WIDTH_FOR_COLUMNS &&
+    !isLargeText &&
+    !hasLongText &&
+    !isGrowthStage;
   return (
     <View style={isColumn ? styles.row : styles.rows}>
       <Direction label={t('finder.directions.rate')} isColumn={isColumn}>

@@ -1,4 +1,5 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { GAP, useColors } from '../theme';
 import AppText from './AppText';
 import Button from './Button';
@@ -15,9 +16,10 @@ const EmptyState = ({
   isBusy,
 }) => {
   const colors = useColors();
+  const isShort = useIsShortWindow();
   return (
-    <View style={styles.container}>
-      <IconTile icon={icon} tone={tone} size={96} isRound />
+    <View style={[styles.container, isShort && styles.short]}>
+      <IconTile icon={icon} tone={tone} size={isShort ? 44 : 96} isRound />
       <AppText role="heading" variant="heading" isCentered>
         {title}
       </AppText>
@@ -49,6 +51,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
     paddingVertical: 32,
   },
+  short: { gap: 6, paddingVertical: 0 },
   message: { maxWidth: 420 },
   action: { minWidth: 160, marginTop: 8 },
 });

@@ -1,4 +1,5 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useToastClearance } from '../hooks/useToast';
 import { GUTTER, SHADOWS, createStylesHook } from '../theme';
 import Icon from './Icon';
 import Touchable from './Touchable';
@@ -11,6 +12,7 @@ export const FLOATING_BUTTON_CLEARANCE = DIAMETER + GUTTER;
 const FloatingButton = ({ icon = 'add', label, onPress }) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  useToastClearance(FLOATING_BUTTON_CLEARANCE);
   return (
     <Touchable
       aria-label={label}
@@ -31,6 +33,9 @@ const useStyles = createStylesHook(colors => ({
     width: DIAMETER,
     height: DIAMETER,
     borderRadius: DIAMETER / 2,
+    // The ring separates the button from a selected rating of the same color.
+    borderWidth: 3,
+    borderColor: colors.surface,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.action,

@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ToastContext } from '../hooks/useToast';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
+import { ToastClearanceContext, ToastContext } from '../hooks/useToast';
 import {
   GUTTER,
   RADII,
@@ -14,13 +15,21 @@ import Touchable from './Touchable';
 
 const MESSAGE_DURATION_MS = 4_000;
 const ACTION_DURATION_MS = 10_000;
+const TOP_MARGIN = 4;
 const BOTTOM_BAR_CLEARANCE = 92;
 
-/** Shows the latest `useToast` message, `rightClearance` short of the right gutter. */
-const ToastHost = ({ rightClearance = 0, children }) => {
+/** Shows the latest `useToast` message: over the header in a short window, else low. */
+const ToastHost = ({ children }) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState(null);
+  const [rightClearance, setRightClearance] = useState(0);
+  const position = useIsShortWindow()
+    ? { right: GUTTER, top: insets.top + TOP_MARGIN }
+    : {
+        right: GUTTER + rightClearance,
+        bottom: insets.bottom + BOTTOM_BAR_CLEARANCE,
+      };
 
   useEffect(() => {
     if (toast) {
@@ -40,17 +49,11 @@ const ToastHost = ({ rightClearance = 0, children }) => {
 
   return (
     <ToastContext value={setToast}>
-      {children}
+      <ToastClearanceContext value={setRightClearance}>
+        {children}
+      </ToastClearanceContext>
       {toast && (
-        <View
-          style={[
-            styles.area,
-            {
-              right: GUTTER + rightClearance,
-              bottom: insets.bottom + BOTTOM_BAR_CLEARANCE,
-            },
-          ]}
-        >
+        <View style={[styles.area, position]}>
           <View
             role="status"
             style={[styles.toast, !toast.onAction && styles.passive]}
@@ -87,6 +90,8 @@ const useStyles = createStylesHook(colors => ({
     gap: 16,
     paddingHorizontal: 16,
     borderRadius: RADII.field,
+    borderWidth: 1.5,
+    borderColor: colors.background,
     backgroundColor: colors.text,
     boxShadow: SHADOWS.raised,
   },

@@ -1,6 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import DialogHost from '../components/DialogHost';
-import { FLOATING_BUTTON_CLEARANCE } from '../components/FloatingButton';
 import ToastHost from '../components/ToastHost';
 import CropScreen from '../screens/editor/catalog/CropScreen';
 import GroupsScreen from '../screens/editor/catalog/GroupsScreen';
@@ -50,7 +49,7 @@ const EditorStack = () => (
 const EditorNavigator = () => (
   <ThemeProvider name="editor">
     <DialogHost>
-      <ToastHost rightClearance={FLOATING_BUTTON_CLEARANCE}>
+      <ToastHost>
         <EditorSessionGate>
           <DraftMediaProvider>
             <EditorStack />

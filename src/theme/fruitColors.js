@@ -17,6 +17,12 @@ export const FRUIT_COLORS = {
   },
   bramble: { ground: '#F3E3F0', light: '#8A4A8F', dark: '#35173F' },
   cherry: { ground: '#FFE4E4', light: '#E8434F', dark: '#8E1128' },
+  cranberry: {
+    ground: '#FDE3E1',
+    light: '#E0393E',
+    dark: '#7D0D1E',
+    detail: '#4A0712',
+  },
   grape: { ground: '#ECE2F8', light: '#A56BCF', dark: '#562A84' },
   peach: {
     ground: '#FFE7D9',

@@ -41,7 +41,7 @@ test('a spray recorded from the finder rules out its group next time', async ({
   await getVisibleText(page, 'Spray saved').waitFor();
 
   await openFinder();
-  await expect(getVisibleText(page, 'Last used: 3')).toBeVisible();
+  await expect(getVisibleText(page, 'Last used: group 3')).toBeVisible();
   await page.getByRole('tab', { name: 'Ruled out' }).click();
   await expect(
     page.getByTestId('candidate').filter({ hasText: 'Propiconazole 3.6 EC' }),

@@ -23,7 +23,9 @@ test('a season update goes from a CSV file to a published version', async ({
   await selectOption(page, 'Crop', 'Peach');
   await selectOption(page, 'Pest', 'Brown rot');
   await pressButton(page, 'Preview changes');
-  await page.getByRole('radio', { name: 'Replace 6 fl oz' }).click();
+  await page
+    .getByRole('radio', { name: 'Replace the old rate, 6 fl oz' })
+    .click();
   await page.getByRole('radio', { name: 'Yes, keep the note' }).click();
   await page.getByRole('radio', { name: 'Yes, it is Penthiopyrad' }).click();
   await pressButton(page, 'Preview changes');

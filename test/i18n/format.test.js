@@ -6,11 +6,11 @@ import {
 } from '../../src/i18n/format';
 
 test.each([
-  [0, '0 days'],
-  [1, '1 day'],
-  [1.1, '1.1 days'],
-  [1 / 3, '0.34 days'],
-  [0.001, '0.01 days'],
+  [0, '0\u00a0days'],
+  [1, '1\u00a0day'],
+  [1.1, '1.1\u00a0days'],
+  [1 / 3, '0.34\u00a0days'],
+  [0.001, '0.01\u00a0days'],
 ])('an interval of %d days reads "%s"', (amount, expected) => {
   expect(formatIntervalAmount({ amount, unit: 'days' })).toBe(expected);
 });

@@ -4,7 +4,7 @@ import { FAKE_API_URL, createManifest, installFakeApi } from '../fakes/api';
 import { createFakeDevice } from '../fakes/device';
 import { createFakeStorage } from '../fakes/storage';
 import { createBundle } from '../fixtures/bundle';
-import { launchApp, press, renderApp } from '../support/renderApp';
+import { press, renderApp, startApp } from '../support/renderApp';
 import { launchStore, storeBundle, storeState } from '../support/store';
 
 const PLUM = { id: 'plum', name: 'Plum', sortOrder: 2 };
@@ -48,14 +48,14 @@ const blockRead = ({ storage }, key) => {
 test('the picker shows the crops before the bundle is read', async () => {
   const { device } = await createDeviceWithCropList();
   blockRead(device, 'bundle');
-  await launchApp(device);
+  await startApp(device);
   expect(screen.getAllByTestId('crop-card')).toHaveLength(2);
 });
 
 test('a crop tapped before the bundle is read opens once it is', async () => {
   const { device } = await createDeviceWithCropList();
   const unblockRead = blockRead(device, 'bundle');
-  await launchApp(device);
+  await startApp(device);
   await press(/^Peach,/);
   await unblockRead();
   expect(await screen.findByTestId('kind-tabs')).toBeOnTheScreen();
@@ -64,7 +64,7 @@ test('a crop tapped before the bundle is read opens once it is', async () => {
 test('the spray log is not shown as empty before it is read', async () => {
   const { device } = await createDeviceWithCropList();
   const unblockRead = blockRead(device, 'sprayLog');
-  await launchApp(device);
+  await startApp(device);
   await press('Spray log');
   const heading = ['heading', { name: 'Spray log' }];
   expect(screen.queryByRole(...heading)).toBeNull();
@@ -75,7 +75,7 @@ test('the spray log is not shown as empty before it is read', async () => {
 test('a refresh before the bundle is read does not download it again', async () => {
   const { api, device } = await createDeviceWithCropList();
   const unblockRead = blockRead(device, 'bundle');
-  await launchApp(device);
+  await startApp(device);
   const { refreshControl } = screen.getByTestId('crop-list').props;
   const control = screen.UNSAFE_getByType(refreshControl.type);
   const refresh = control.findByProps({ refreshing: false }).props.onRefresh();
@@ -87,7 +87,7 @@ test('a refresh before the bundle is read does not download it again', async () 
 test('an update replaces the stored crop list', async () => {
   const { api, device } = await createDeviceWithCropList();
   api.publishBundle(createUpdate());
-  await launchApp(device);
+  await startApp(device);
   await waitForCropList(device, 'Plum');
   expect(screen.getByText('Plum')).toBeOnTheScreen();
 });
@@ -95,18 +95,18 @@ test('an update replaces the stored crop list', async () => {
 test('the bundle replaces a crop list that a kill left outdated', async () => {
   const { device } = await createDeviceWithCropList();
   await storeBundle(device, createUpdate());
-  await launchApp(device);
+  await startApp(device);
   expect(await screen.findByText('Plum')).toBeOnTheScreen();
 });
 
 test('an unseen update is announced in the first frame of the picker', async () => {
   const { api, device } = await createDeviceWithCropList();
   api.publishBundle(createUpdate());
-  await launchApp(device);
+  await startApp(device);
   await waitForCropList(device, 'Plum');
   screen.unmount();
 
-  await launchApp(device);
+  await startApp(device);
   expect(
     screen.getByRole('button', { name: /What changed/ }),
   ).toBeOnTheScreen();
@@ -123,7 +123,7 @@ test('the stored crops are withdrawn if the bundle is unreadable', async () => {
 test('an unreadable crop list does not hide the crops', async () => {
   const { device } = await createDeviceWithCropList();
   device.storage.rows.set('cropList:0', '{');
-  await launchApp(device);
+  await startApp(device);
   expect(screen.getAllByTestId('crop-card')).toHaveLength(2);
 });
 
@@ -131,7 +131,7 @@ test('an update with nothing to announce does not delay later launches', async (
   const { api, device } = await createDeviceWithCropList();
   const update = createBundle({ version: 2 });
   api.publishBundle(update);
-  await launchApp(device);
+  await startApp(device);
   await waitForCropList(device, createManifest(update).checksum);
   await waitFor(() =>
     expect(device.storage.rows.get('whatChanged:0')).toContain(
@@ -141,14 +141,14 @@ test('an update with nothing to announce does not delay later launches', async (
   screen.unmount();
 
   blockRead(device, 'bundle');
-  await launchApp(device);
+  await startApp(device);
   expect(screen.getAllByTestId('crop-card')).toHaveLength(2);
 });
 
 test('a screen that waits for the bundle can be left', async () => {
   const { device } = await createDeviceWithCropList();
   blockRead(device, 'bundle');
-  await launchApp(device);
+  await startApp(device);
   await press(/^Peach,/);
   await press('Back');
   expect(
@@ -161,7 +161,7 @@ test('a crop tapped before an unreadable bundle is not reported as removed', asy
   device.storage.rows.set('bundle:0', '{');
   device.network.setOnline(false);
   const unblockRead = blockRead(device, 'bundle');
-  await launchApp(device);
+  await startApp(device);
   await press(/^Peach,/);
   await unblockRead();
   await screen.findByRole('button', { name: 'Retry' });

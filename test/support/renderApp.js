@@ -1,13 +1,29 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import App from '../../App';
 import { FAKE_API_URL, installFakeApi } from '../fakes/api';
 import { createFakeDevice } from '../fakes/device';
 import { storeBundle } from './store';
 
-/** Launches the whole app on `device` and waits for the crop picker. */
-export const launchApp = async (device, apiUrl = FAKE_API_URL) => {
+/** Starts the whole app on `device` and waits for the crop picker's first frame. */
+export const startApp = async (device, apiUrl = FAKE_API_URL) => {
   render(<App apiUrl={apiUrl} device={device} />);
   await screen.findByRole('heading', { name: 'Petalfall' });
+};
+
+/** Starts the app and waits until it has read every stored value. */
+export const launchApp = async (device, apiUrl) => {
+  await startApp(device, apiUrl);
+  await waitFor(() => {
+    // Crops without the status line are those of the stored crop list.
+    if (screen.queryAllByTestId('crop-card').length > 0) {
+      screen.getByTestId('update-status');
+    }
+  });
 };
 
 /** Launches the app with `bundle`, if given, both stored and published. */

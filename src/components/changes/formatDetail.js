@@ -65,7 +65,7 @@ const getFieldAction = ({ before, after }) => {
   return after === null ? 'removed' : 'updated';
 };
 
-const formatRemark = (detail, isForReader) => {
+export const formatRemark = (detail, isForReader) => {
   const trend = detail.trend && t(`trends.${detail.trend}`);
   const remarks = [
     trend,
@@ -107,7 +107,7 @@ export const formatDetail = (detail, isForReader) => {
     : { label, before, after, remark: formatRemark(detail, isForReader) };
 };
 
-/** Reads a line aloud, where strikethrough and an arrow mean nothing. */
+/** Reads a line aloud, where an arrow means nothing. */
 export const formatSpokenLine = ({ label, before, after, remark }) =>
   before === undefined
     ? [label, after].filter(Boolean).join(' ')

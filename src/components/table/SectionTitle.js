@@ -31,6 +31,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 8,
     paddingHorizontal: GUTTER,
+    paddingVertical: 6,
   },
   title: { flexShrink: 1 },
   chevron: { marginLeft: 'auto' },

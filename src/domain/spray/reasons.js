@@ -15,7 +15,7 @@ import {
  * @property {boolean} hasUnknownPreviousGroup
  */
 
-const SAME_DAY_REI_LIMIT_HOURS = 12;
+export const SAME_DAY_REI_LIMIT_HOURS = 12;
 
 const createExclusion = (code, values) => ({
   code,

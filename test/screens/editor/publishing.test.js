@@ -166,6 +166,11 @@ test("a colleague's version of the same number is not shown as a success", async
 describe("with a colleague's longer PHI", () => {
   beforeEach(() => publishProductEdit(server, { phiDays: 21 }));
 
+  test('the shorter one is flagged before it is chosen', async () => {
+    await openPublish(SHORTER_PHI);
+    await expectText(/PHI 4 days · shorter, check the label/);
+  });
+
   test('choosing the shorter one makes it a change to check', async () => {
     await openPublish(SHORTER_PHI);
     await press('Use mine');

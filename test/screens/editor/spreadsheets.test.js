@@ -165,7 +165,7 @@ describe('import', () => {
         }),
       ],
     }));
-    await press(/^Replace 2 lb/, 'radio');
+    await press(/^Replace the old rate, 2 lb/, 'radio');
     await press('Preview changes');
     await screen.findByRole('heading', { name: 'Preview' });
     expect(lastBody.options.answers).toEqual({ q1: PRODUCT.id });
@@ -173,11 +173,11 @@ describe('import', () => {
 
   test('tables are replaced only for the crops that the editor ticks', async () => {
     await openPreview(() => ({ crops: createBundle().crops }));
-    await press(/^What the file lacks/);
+    await press(/^Products not in the file/);
     expect(lastBody.options.replaceCropIds).toEqual([]);
     await press('Peach', 'checkbox');
     await press('Done');
-    await expectText('Is removed from Peach');
+    await expectText('Are removed from Peach');
     expect(lastBody.options.replaceCropIds).toEqual(['peach']);
   });
 

@@ -160,6 +160,19 @@ describe('filters', () => {
   });
 });
 
+test("shows the chosen block's running waits", async () => {
+  const endedAt = new Date().toISOString();
+  await openFinder({ records: [{ ...GROUP_3_RECORD, endedAt }] });
+  expect(screen.getByText('Keep out until')).toBeOnTheScreen();
+});
+
+test('does not call a block clear, since a new spray would end that', async () => {
+  const endedAt = '2020-06-10T15:00:00-04:00';
+  await openFinder({ records: [{ ...GROUP_3_RECORD, endedAt }] });
+  expect(screen.getByRole('button', { name: 'North block' })).toBeOnTheScreen();
+  expect(screen.queryByText(/^Clear to/)).toBeNull();
+});
+
 describe('groups used last', () => {
   test('come from the block that was sprayed last', async () => {
     await openFinder({ records: [GROUP_3_RECORD] });
@@ -176,7 +189,7 @@ describe('groups used last', () => {
       { id: 'later', endedAt: '2026-06-12T15:00:00-04:00', pests: [] },
     );
     await openFinder({ records: [GROUP_3_RECORD, insectRecord] });
-    expect(screen.getByText('Last used: 3')).toBeOnTheScreen();
+    expect(screen.getByText('Last used: group 3')).toBeOnTheScreen();
   });
 
   test('follow the chosen block', async () => {
@@ -188,11 +201,11 @@ describe('groups used last', () => {
 
   test('can be edited', async () => {
     await openFinder({ records: [GROUP_3_RECORD] });
-    await press('Last used: 3');
+    await press('Last used: group 3');
     await press(/FRAC M4/, 'checkbox');
     await press(/FRAC 3/, 'checkbox');
     await press('Done');
-    expect(screen.getByText('Last used: M4')).toBeOnTheScreen();
+    expect(screen.getByText('Last used: group M4')).toBeOnTheScreen();
   });
 
   test('let nothing be called a rotation after an unknown group', async () => {

@@ -7,6 +7,7 @@ import MediaImage from '../../../components/MediaImage';
 import Sheet from '../../../components/Sheet';
 import TextField from '../../../components/TextField';
 import WrapRow from '../../../components/WrapRow';
+import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 
 const GalleryImageSheet = ({
   image,
@@ -21,6 +22,7 @@ const GalleryImageSheet = ({
   onClose,
 }) => {
   const { t } = useTranslation('editor');
+  const isShort = useIsShortWindow();
   return (
     <Sheet
       title={t('media.imageTitle', { number: index + 1, total: imageCount })}
@@ -32,7 +34,7 @@ const GalleryImageSheet = ({
         size="display"
         kind={kind}
         label={image.caption}
-        style={styles.image}
+        style={[styles.image, isShort && styles.shortImage]}
       />
       <WrapRow>
         <Chip
@@ -84,7 +86,8 @@ const GalleryImageSheet = ({
 };
 
 const styles = StyleSheet.create({
-  image: { height: 190 },
+  image: { height: 190, aspectRatio: 4 / 3, alignSelf: 'center' },
+  shortImage: { height: 96 },
   caption: { minHeight: 72 },
   tools: {
     flexGrow: 1,

@@ -8,11 +8,13 @@ import AudioClip from '../../../components/AudioClip';
 import DetailLine from '../../../components/changes/DetailLine';
 import {
   formatDetail,
+  formatRemark,
   formatTitle,
   formatValues,
 } from '../../../components/changes/formatDetail';
 import MediaImage from '../../../components/MediaImage';
 import SectionCard from '../../../components/SectionCard';
+import { needsLabelCheck } from '../../../domain/diff/safety';
 import { describeConflict } from '../../../domain/draft/describeConflict';
 import { useToast } from '../../../hooks/useToast';
 import {
@@ -51,10 +53,14 @@ const ClashValue = ({ detail, side }) => {
     return <AudioClip audioKey={value} />;
   }
   // A unit's equal values are shown too, since the choice is of the whole unit.
-  const isEqual = isDeepEqual(detail.before, detail.after);
+  if (isDeepEqual(detail.before, detail.after)) {
+    return <Sentence text={`${label} ${text}`} />;
+  }
+  const remark = side === 'after' ? formatRemark(detail) : null;
   return (
     <DetailLine
-      line={isEqual ? { label: `${label} ${text}` } : { label, after: text }}
+      line={{ label, after: text, remark }}
+      isFlagged={needsLabelCheck(detail)}
     />
   );
 };

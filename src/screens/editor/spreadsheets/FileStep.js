@@ -55,7 +55,7 @@ const FileStep = ({ session }) => {
         <EmptyState
           icon="alert-circle-outline"
           tone="danger"
-          title={t('spreadsheets.file.failed')}
+          title={t(`spreadsheets.file.${canRetry ? 'notSent' : 'failed'}`)}
           message={formatSpreadsheetError(error)}
           actionLabel={t('common:actions.retry')}
           onAction={canRetry ? retryFile : undefined}

@@ -10,6 +10,7 @@ import {
   formatIntervalAmount,
   formatShortDate,
 } from '../../../i18n/format';
+import BlockWaits from './BlockWaits';
 import GroupsSheet from './GroupsSheet';
 import PestsSheet from './PestsSheet';
 
@@ -89,6 +90,7 @@ const FilterChips = ({ finder }) => {
   const { pests, filters, previousSpray, updateFilters } = finder;
   const { blocks, block, groups } = previousSpray;
   const { hoursUntilReentry, isOrganicOnly, isInBloom } = filters;
+  const codes = [...new Set(groups.map(group => group.code))];
   const OpenSheet = SHEETS[sheetName];
 
   const renderSheetChip = (name, icon, emptyLabel, valueLabel) => (
@@ -117,7 +119,8 @@ const FilterChips = ({ finder }) => {
           t('finder.groups.chip'),
           groups.length > 0 &&
             t('finder.groups.chipValue', {
-              codes: [...new Set(groups.map(group => group.code))].join(', '),
+              codes: codes.join(', '),
+              count: codes.length,
             }),
         )}
         {renderSheetChip(
@@ -147,6 +150,7 @@ const FilterChips = ({ finder }) => {
         )}
       </WrapRow>
       {block && <RecordedSprays previousSpray={previousSpray} />}
+      {block && <BlockWaits blockId={block.id} />}
       {OpenSheet && (
         <OpenSheet finder={finder} onClose={() => setSheetName(null)} />
       )}

@@ -8,6 +8,7 @@ import LabelNotice from '../../../components/LabelNotice';
 import Notice from '../../../components/Notice';
 import ProductSheet from '../../../components/ProductSheet';
 import Screen from '../../../components/Screen';
+import { SAME_DAY_REI_LIMIT_HOURS } from '../../../domain/spray/reasons';
 import { useContentStyle } from '../../../hooks/useContentStyle';
 import { GAP } from '../../../theme';
 import CandidateCard from './CandidateCard';
@@ -49,6 +50,11 @@ const SprayFinderScreen = ({ navigation, route }) => {
           {t(`finder.lists.${listName}.hint`, {
             context: pests.length > 1 ? 'severalPests' : undefined,
           })}
+          {listName === 'fits' &&
+            filters.daysUntilHarvest === 0 &&
+            ` ${t('finder.lists.fits.today', {
+              hourCount: SAME_DAY_REI_LIMIT_HOURS,
+            })}`}
         </AppText>
       )}
     </View>

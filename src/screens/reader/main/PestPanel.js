@@ -36,7 +36,7 @@ const PestPanel = ({ pest }) => {
         <View style={styles.names}>
           <AppText
             role="heading"
-            numberOfLines={2}
+            numberOfLines={3}
             variant={isCompact ? 'item' : 'heading'}
           >
             {pest.name}

@@ -14,7 +14,7 @@ import IconButton from '../../../components/IconButton';
 import { MODAL_ORIENTATIONS } from '../../../components/Overlay';
 import { useImageFile } from '../../../hooks/useMediaFile';
 import { useDevice } from '../../../hooks/useServices';
-import { GAP, GUTTER, PHOTO_COLORS } from '../../../theme';
+import { GAP, GUTTER, PHOTO_COLORS, RADII } from '../../../theme';
 
 const MIN_SCALE = 1;
 const MAX_SCALE = 4;
@@ -124,7 +124,7 @@ const GalleryViewer = ({ images, index, onIndexChange, onClose }) => {
             { paddingTop: insets.top + GAP },
           ]}
         >
-          <AppText variant="item" color="onPrimary" style={styles.text}>
+          <AppText variant="item" color="onPrimary" style={styles.position}>
             {position}
           </AppText>
           <ViewerButton
@@ -184,12 +184,19 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: GAP,
     paddingVertical: GAP,
+  },
+  top: { top: 0, justifyContent: 'space-between', pointerEvents: 'box-none' },
+  position: {
+    flexShrink: 1,
+    overflow: 'hidden',
+    paddingHorizontal: 12,
+    paddingVertical: 8,
+    borderRadius: RADII.control,
     backgroundColor: PHOTO_COLORS.overlay,
   },
-  top: { top: 0 },
-  bottom: { bottom: 0 },
+  bottom: { bottom: 0, backgroundColor: PHOTO_COLORS.overlay },
   text: { flex: 1 },
-  caption: { maxHeight: 160 },
+  caption: { maxHeight: 220 },
   button: { backgroundColor: PHOTO_COLORS.control },
 });
 

@@ -40,13 +40,14 @@ const Picture = ({ entry: { type, pest } }) => {
 const Excerpt = ({ pestId, terms }) => {
   const styles = useStyles();
   const catalog = useCatalog();
+  const isLargeText = useIsLargeText();
   const segments = useMemo(
     () => getExcerpt(catalog, pestId, terms),
     [catalog, pestId, terms],
   );
   return (
     segments.length > 0 && (
-      <AppText variant="value" numberOfLines={3}>
+      <AppText variant="value" numberOfLines={isLargeText ? 6 : 3}>
         {segments.map(({ text, isMatch }, index) =>
           isMatch ? (
             <AppText key={index} variant="label" style={styles.match}>

@@ -31,7 +31,10 @@ const describeRestriction = (t, activity, { state, until }) => {
     / (?=[AP]M$)/,
     NO_BREAK_SPACE,
   );
-  return [title, state === 'unknown' ? t('status.atLeast', { time }) : time];
+  return [
+    title,
+    state === 'unknown' ? t(`status.${activity}.atLeast`, { time }) : time,
+  ];
 };
 
 /** Returns the status as sentences for a screen reader. */
@@ -67,12 +70,24 @@ const Restriction = ({ activity, restriction }) => {
 };
 
 /** When workers may enter a block and when it may be harvested. */
-const BlockStatus = ({ status }) => (
-  <View style={styles.status}>
-    <Restriction activity="entry" restriction={status.entry} />
-    <Restriction activity="harvest" restriction={status.harvest} />
-  </View>
-);
+const BlockStatus = ({ status, isClearHidden }) => {
+  const activities = Object.keys(APPEARANCES).filter(
+    activity => !isClearHidden || status[activity].state !== 'clear',
+  );
+  return (
+    activities.length > 0 && (
+      <View style={styles.status}>
+        {activities.map(activity => (
+          <Restriction
+            key={activity}
+            activity={activity}
+            restriction={status[activity]}
+          />
+        ))}
+      </View>
+    )
+  );
+};
 
 const styles = StyleSheet.create({
   status: { gap: 6 },

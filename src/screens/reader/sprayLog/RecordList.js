@@ -46,7 +46,7 @@ const RecordCard = memo(({ record }) => {
             <AppText variant="item">{product.name}</AppText>
             {product.rate ? (
               <AppText variant="value" color="textSecondary">
-                {product.rate}
+                {t('recordedRate', { rate: product.rate })}
               </AppText>
             ) : null}
           </View>

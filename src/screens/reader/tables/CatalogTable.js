@@ -33,7 +33,7 @@ const CatalogTable = ({ pest, ...tableProps }) => {
 };
 
 const styles = StyleSheet.create({
-  footer: { gap: GAP, padding: GUTTER, alignItems: 'stretch', maxWidth: 480 },
+  footer: { gap: GAP, padding: GUTTER },
 });
 
 export default CatalogTable;

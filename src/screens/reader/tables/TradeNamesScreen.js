@@ -67,7 +67,7 @@ const TradeNamesScreen = ({ navigation, route }) => {
 };
 
 const styles = StyleSheet.create({
-  finder: { maxWidth: 440, marginTop: GAP + 2, marginHorizontal: GUTTER },
+  finder: { marginTop: GAP + 2, marginHorizontal: GUTTER },
 });
 
 export default TradeNamesScreen;

@@ -1,4 +1,5 @@
 import AppText from '../../../components/AppText';
+import Bar from '../../../components/Bar';
 import GroupBadges from '../../../components/GroupBadges';
 import IntervalText from '../../../components/IntervalText';
 import RatingText from '../../../components/RatingText';
@@ -21,6 +22,11 @@ const createTextColumn = (id, width, getText) => ({
   width,
   describeCell: getText,
   renderCell: row => <AppText variant="value">{getText(row)}</AppText>,
+});
+
+const capFontScale = column => ({
+  ...column,
+  renderCell: row => <Bar>{column.renderCell(row)}</Bar>,
 });
 
 const createIntervalColumn = (id, getInterval, products) => ({
@@ -80,8 +86,11 @@ export const createProductColumns = (t, catalog, products) =>
       describeCell: product => product.name,
       renderCell: product => <NameCell name={product.name} />,
     },
-    createTextColumn('ingredients', 118, product =>
-      formatLabelText(getIngredientNames(catalog, product.id)),
+    // Its long words would break at the largest text sizes.
+    capFontScale(
+      createTextColumn('ingredients', 118, product =>
+        formatLabelText(getIngredientNames(catalog, product.id)),
+      ),
     ),
     createTextColumn('rate', 100, product => formatLabelText(product.rateText)),
     createIntervalColumn('phi', getPhi, products),

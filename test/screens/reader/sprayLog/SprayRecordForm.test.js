@@ -157,6 +157,15 @@ test('an unknown PHI stays unknown until it is entered from the label', async ()
   await expectText('Fri, Jun 12, 2026 3:00 AM');
 });
 
+test('the form lists the PHI before the REI, as the tables do', async () => {
+  await openNewRecord(/^Captan 4L/);
+  const labels = await screen.findAllByText(/\((PHI|REI)\)$/);
+  expect(labels.map(label => label.props.children)).toEqual([
+    'Pre-harvest (PHI)',
+    'Restricted entry (REI)',
+  ]);
+});
+
 test.each(['soon', '-1', '1000'])('a PHI of %j is refused', async text => {
   const device = await openNewRecord(/^Captan 4L/);
   await enterText('PHI from the label, in days', text);

@@ -6,7 +6,6 @@ import FormTextField from '../../../../components/FormTextField';
 import IconButton from '../../../../components/IconButton';
 import IntervalText from '../../../../components/IntervalText';
 import WrapRow from '../../../../components/WrapRow';
-import { INTERVAL_TYPES } from '../../../../domain/sprayLog/records';
 import {
   needsLabelAmount,
   resolveInterval,
@@ -18,6 +17,8 @@ import RecordedGroups from '../RecordedGroups';
 import { useInputRules } from '../useInputRules';
 import { useSprayLogText } from '../useSprayLogText';
 
+// The order of the tables and the product sheet, so that days and hours are not swapped.
+const INTERVAL_ORDER = ['phi', 'rei'];
 const RANGE_PATTERN = /\d\s*(-|–|to)\s*\d/;
 
 const withoutLabelAmount = interval => ({
@@ -54,7 +55,7 @@ const ProductEntry = ({ name, product, onRemove }) => {
   const rate = useWatch({ name: `${name}.rate` });
   const isUnlisted = product.productId === null;
   const title = product.name || t('form.unlisted');
-  const intervals = INTERVAL_TYPES.map(type => ({
+  const intervals = INTERVAL_ORDER.map(type => ({
     type,
     interval: resolveInterval(withoutLabelAmount(product[type])),
     isUnsettled: needsLabelAmount(withoutLabelAmount(product[type])),

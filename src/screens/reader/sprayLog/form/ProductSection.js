@@ -29,10 +29,11 @@ const ProductSheet = ({ excludedIds, onAdd, onClose }) => {
   // Pests tell apart two sets of directions under one name.
   const describeProduct = product =>
     [
-      getIngredientNames(catalog, product.id),
-      product.rateText?.trim(),
-      `PHI ${formatInterval(getPhi(product))}`,
-      `REI ${formatInterval(getRei(product))}`,
+      [getIngredientNames(catalog, product.id), product.rateText?.trim()]
+        .filter(Boolean)
+        .join(' · '),
+      `PHI: ${formatInterval(getPhi(product))}`,
+      `REI: ${formatInterval(getRei(product))}`,
       productsByName.get(product.name).length > 1 &&
         catalog
           .getProductCropPests(product.id, cropId)
@@ -40,7 +41,7 @@ const ProductSheet = ({ excludedIds, onAdd, onClose }) => {
           .join(', '),
     ]
       .filter(Boolean)
-      .join(' · ');
+      .join('\n');
 
   const addUnlisted = () => {
     onClose();
