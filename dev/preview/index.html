@@ -18,6 +18,11 @@
       * {
         touch-action: pan-x pan-y;
       }
+      /* The app draws its own focused and invalid borders. */
+      input,
+      textarea {
+        outline: none;
+      }
     </style>
   </head>
   <body>

@@ -6,6 +6,7 @@ import {
 } from '../../test/browser/support/page.mjs';
 import {
   SAMPLE_LOG,
+  SAMPLE_LOG_TIME,
   chooseBackup,
   formatBackup,
 } from '../../test/browser/support/sprayLog.mjs';
@@ -110,6 +111,7 @@ test('spray finder with a spray log', async ({
   openApp,
   capture,
 }) => {
+  await page.clock.install({ time: SAMPLE_LOG_TIME });
   await openApp(sharedDeployment);
   await page.getByTestId('crop-card').first().waitFor();
   await pressButton(page, t('reader:crops.sprayLog'));
@@ -123,6 +125,9 @@ test('spray finder with a spray log', async ({
   await pressButton(page, t('actions.back'));
   await openFinder(page, t, 'Brown rot');
   await capture('finder-block');
-  await pressButton(page, t('reader:finder.groups.chipValue', { codes: '' }));
+  await pressButton(
+    page,
+    t('reader:finder.groups.chipValue', { count: 1, codes: '' }),
+  );
   await capture('finder-block-groups');
 });

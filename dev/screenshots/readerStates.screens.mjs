@@ -45,6 +45,24 @@ test('first launch', async ({
   await capture('state-empty-offline');
 });
 
+test('slow storage', async ({ page, sharedDeployment, openApp, capture }) => {
+  await openApp(sharedDeployment);
+  await page.getByTestId('update-status').waitFor();
+  await page.waitForLoadState('networkidle');
+  await page.addInitScript(() => {
+    const { get } = IDBObjectStore.prototype;
+    // A plain object stands for a request that never completes.
+    IDBObjectStore.prototype.get = function getUnlessBundle(key) {
+      return key === 'bundle' ? {} : get.call(this, key);
+    };
+  });
+  await page.reload();
+  await page.getByTestId('crop-card').first().waitFor();
+  await capture('state-launch');
+  await openCrop(page, 'Peach');
+  await capture('state-reading-storage');
+});
+
 test('failed update and offline', async ({
   page,
   context,

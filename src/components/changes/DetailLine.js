@@ -8,7 +8,7 @@ const Part = props => (
 const DetailLine = ({ line: { label, before, after, remark }, isFlagged }) => (
   <Part>
     {label}
-    {before !== undefined && ` ${before} →`}
+    {before !== undefined && <Part color="text"> {before} →</Part>}
     {after !== undefined && <AppText variant="label"> {after}</AppText>}
     {remark ? (
       <Part color={isFlagged ? 'warning' : 'textSecondary'}> · {remark}</Part>
