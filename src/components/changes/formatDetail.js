@@ -1,5 +1,5 @@
 import i18next from 'i18next';
-import { ELLIPSIS, getExcerpts } from '../../domain/diff/excerpts';
+import { ELLIPSIS, getExcerpts, trimExcerpt } from '../../domain/diff/excerpts';
 import { needsLabelCheck } from '../../domain/diff/safety';
 import { PEST_TEXT_FIELDS } from '../../domain/editing/pests';
 import { formatInterval, formatRating } from '../../i18n/format';
@@ -99,8 +99,11 @@ export const formatDetail = (detail, isForReader) => {
   const { label, before, after } = formatValues(detail);
   if (before === ELLIPSIS || after === ELLIPSIS) {
     return before === ELLIPSIS
-      ? { label: t('textAdded', { field: label }), after }
-      : { label: t('textRemoved', { field: label }), after: before };
+      ? { label: t('textAdded', { field: label }), after: trimExcerpt(after) }
+      : {
+          label: t('textRemoved', { field: label }),
+          after: trimExcerpt(before),
+        };
   }
   return detail.isNew
     ? { label, after }

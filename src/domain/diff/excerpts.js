@@ -32,3 +32,6 @@ export const getExcerpts = (beforeText, afterText) => {
     after: joinExcerpt(after, isShown),
   };
 };
+
+/** Removes the marks for the unchanged text before and after `excerpt`. */
+export const trimExcerpt = excerpt => excerpt.replace(/^… | …$/g, '');

@@ -1,4 +1,4 @@
-import { getExcerpts } from '../../../src/domain/diff/excerpts';
+import { getExcerpts, trimExcerpt } from '../../../src/domain/diff/excerpts';
 
 test('shows every changed sentence, however far apart they are', () => {
   const filler = 'Remove the mummies. '.repeat(30);
@@ -25,4 +25,8 @@ test('a blank text has no excerpt', () => {
     before: null,
     after: 'Remove mummies.',
   });
+});
+
+test('trimming keeps only the marks between changed sentences', () => {
+  expect(trimExcerpt('… Prune. … Scout. …')).toBe('Prune. … Scout.');
 });
