@@ -92,6 +92,16 @@ export const createCatalog = bundle => {
     ),
   );
 
+  const getCropProductsByName = memoize(cropId =>
+    groupBy(getCropProducts(cropId), product => product.name),
+  );
+
+  /** Returns the product's pests if another product of the crop has its name, else none. */
+  const getDistinguishingPests = (product, cropId) =>
+    getCropProductsByName(cropId).get(product.name)?.length > 1
+      ? getProductCropPests(product.id, cropId)
+      : NO_ROWS;
+
   /** Returns the pests whose ingredient table lists the ingredient. */
   const getIngredientPests = ingredientId => [
     ...new Set([
@@ -187,6 +197,7 @@ export const createCatalog = bundle => {
     getCropPests,
     getCropProducts,
     getCrops,
+    getDistinguishingPests,
     getIngredient,
     getIngredientGroups,
     getIngredientPests,

@@ -107,3 +107,22 @@ test("sorts by an updated catalog's ingredient names", () => {
   });
   expect(getProductSortKeys(updatedCatalog).ingredients(product)).toBe('ziram');
 });
+
+describe('the pests that tell two products apart', () => {
+  const product = catalog.getProduct('captan-wdg');
+
+  test('are listed if the crop has another product of that name', () => {
+    const tradeProducts = [
+      ...catalog.bundle.tradeProducts,
+      { ...product, id: 'namesake' },
+    ];
+    const withNamesake = createCatalog(createBundle({ tradeProducts }));
+    expect(
+      withNamesake.getDistinguishingPests(product, 'peach'),
+    ).toContainEqual(brownRot);
+  });
+
+  test('are not listed for a name that is unique on the crop', () => {
+    expect(catalog.getDistinguishingPests(product, 'peach')).toEqual([]);
+  });
+});

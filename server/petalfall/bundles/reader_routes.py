@@ -6,6 +6,7 @@ resolution of parameters, dependencies and included routers would halve their th
 
 import re
 from collections.abc import Callable, Coroutine
+from functools import partial
 from typing import Any
 
 from fastapi import FastAPI, Request, Response
@@ -73,21 +74,13 @@ async def get_bundle(request: Request) -> Response:
 
 
 def add_reader_routes(app: FastAPI) -> None:
-    responses = {304: {}, **describe_errors(404)}
-    app.router.add_api_route(
-        "/manifest",
-        get_manifest,
-        response_model=Manifest,
-        responses=responses,
+    add_route = partial(
+        app.router.add_api_route,
+        responses={304: {}, **describe_errors(404)},
         tags=["bundles"],
         route_class_override=RequestOnlyRoute,
     )
-    app.router.add_api_route(
-        "/bundle/{version}",
-        get_bundle,
-        response_model=Bundle,
-        responses=responses,
-        tags=["bundles"],
-        openapi_extra=BUNDLE_PARAMETERS,
-        route_class_override=RequestOnlyRoute,
+    add_route("/manifest", get_manifest, response_model=Manifest)
+    add_route(
+        "/bundle/{version}", get_bundle, response_model=Bundle, openapi_extra=BUNDLE_PARAMETERS
     )

@@ -9,7 +9,6 @@ import {
 import { getPhi } from '../../../domain/intervals';
 import { useToast } from '../../../hooks/useToast';
 import { formatInterval } from '../../../i18n/format';
-import { groupBy } from '../../../utils/collections';
 import { formatProductIngredients } from './productText';
 import { useDraftEditing } from './useDraftEditing';
 
@@ -19,23 +18,17 @@ const AddProductSheet = ({ products, cropId, pestId, onClose }) => {
   const navigation = useNavigation();
   const showToast = useToast();
   const { catalog, applyEdits } = useDraftEditing();
-  const productsByName = groupBy(
-    catalog.getCropProducts(cropId),
-    product => product.name,
-  );
 
-  // Pests tell apart two sets of directions under one name.
   const describeProduct = product =>
     isProductOnCrop(catalog, product, cropId)
       ? [
           formatProductIngredients(catalog, product),
           product.rateText,
           t('lists.phi', { interval: formatInterval(getPhi(product)) }),
-          productsByName.get(product.name)?.length > 1 &&
-            catalog
-              .getProductCropPests(product.id, cropId)
-              .map(pest => pest.name)
-              .join(', '),
+          catalog
+            .getDistinguishingPests(product, cropId)
+            .map(pest => pest.name)
+            .join(', '),
         ]
           .filter(Boolean)
           .join(' · ')

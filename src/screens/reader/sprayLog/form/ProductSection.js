@@ -15,7 +15,6 @@ import {
 import { getIngredientNames } from '../../../../domain/tables';
 import { formatInterval } from '../../../../i18n/format';
 import { selectPublishedCatalog } from '../../../../store/bundle';
-import { groupBy } from '../../../../utils/collections';
 import { useSprayLogText } from '../useSprayLogText';
 import ProductEntry from './ProductEntry';
 
@@ -24,9 +23,7 @@ const ProductSheet = ({ excludedIds, onAdd, onClose }) => {
   const catalog = useSelector(selectPublishedCatalog);
   const cropId = useWatch({ name: 'cropId' });
   const products = catalog.getCropProducts(cropId);
-  const productsByName = groupBy(products, product => product.name);
 
-  // Pests tell apart two sets of directions under one name.
   const describeProduct = product =>
     [
       [getIngredientNames(catalog, product.id), product.rateText?.trim()]
@@ -34,11 +31,10 @@ const ProductSheet = ({ excludedIds, onAdd, onClose }) => {
         .join(' · '),
       `PHI: ${formatInterval(getPhi(product))}`,
       `REI: ${formatInterval(getRei(product))}`,
-      productsByName.get(product.name).length > 1 &&
-        catalog
-          .getProductCropPests(product.id, cropId)
-          .map(pest => pest.name)
-          .join(', '),
+      catalog
+        .getDistinguishingPests(product, cropId)
+        .map(pest => pest.name)
+        .join(', '),
     ]
       .filter(Boolean)
       .join('\n');
