@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useSelector } from 'react-redux';
 import { getBlockStatus } from '../../../domain/sprayLog/restrictions';
 import { useNow } from '../../../hooks/useNow';
@@ -12,4 +13,4 @@ const BlockWaits = ({ blockId }) => {
   );
 };
 
-export default BlockWaits;
+export default memo(BlockWaits);
