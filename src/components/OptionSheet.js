@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
-import { foldText } from '../domain/sorting';
+import { createTextFilter } from '../domain/textFilter';
 import { GUTTER, RADII, createStylesHook } from '../theme';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -27,9 +27,9 @@ const OptionSheet = ({
   const { t } = useTranslation();
   const styles = useStyles();
   const [query, setQuery] = useState('');
-  const foldedQuery = foldText(query.trim());
+  const matchesQuery = createTextFilter(query);
   const visibleOptions = options.filter(({ label, detail }) =>
-    foldText(`${label} ${detail ?? ''}`).includes(foldedQuery),
+    matchesQuery(label, detail),
   );
 
   const selectOption = option => {

@@ -6,7 +6,7 @@ import EmptyState from '../../../components/EmptyState';
 import FloatingButton, {
   FLOATING_BUTTON_CLEARANCE,
 } from '../../../components/FloatingButton';
-import { foldText } from '../../../domain/sorting';
+import { createTextFilter } from '../../../domain/textFilter';
 import { useContentStyle } from '../../../hooks/useContentStyle';
 import { GAP } from '../../../theme';
 import ActionSheet from './ActionSheet';
@@ -14,11 +14,9 @@ import EditorListHeader from './EditorListHeader';
 import EditorRow from './EditorRow';
 
 const filterRows = (rows, query) => {
-  const foldedQuery = foldText(query.trim());
-  return foldedQuery
-    ? rows.filter(row =>
-        foldText(`${row.title} ${row.subtitle ?? ''}`).includes(foldedQuery),
-      )
+  const matchesQuery = createTextFilter(query);
+  return query.trim()
+    ? rows.filter(row => matchesQuery(row.title, row.subtitle))
     : rows;
 };
 
